@@ -1,0 +1,27 @@
+/** A place on the plate in points, from its top left corner. */
+export type Point = readonly [x: number, y: number];
+
+export interface Box {
+    x: number;
+    y: number;
+    width: number;
+    height: number;
+}
+
+export function shift([x, y]: Point, dx: number, dy: number): Point {
+    return [x + dx, y + dy];
+}
+
+export function between(from: Point, to: Point, share = 0.5): Point {
+    return [from[0] + (to[0] - from[0]) * share, from[1] + (to[1] - from[1]) * share];
+}
+
+/** Degrees run anticlockwise from three o'clock, as on paper. */
+export function polar(centre: Point, radius: number, degrees: number): Point {
+    const radians = (degrees * Math.PI) / 180;
+    return shift(centre, radius * Math.cos(radians), -radius * Math.sin(radians));
+}
+
+export function heading(from: Point, to: Point): number {
+    return (Math.atan2(from[1] - to[1], to[0] - from[0]) * 180) / Math.PI;
+}
