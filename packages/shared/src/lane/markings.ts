@@ -28,7 +28,12 @@ export const ARROWS: readonly LaneSpot[] = APPROACH_DOT_BOARDS.map((board) => ({
     feet: 15.5 - Math.abs(board - CENTER_BOARD) / 5,
 }));
 
-export const GUIDE_DOTS: readonly LaneSpot[] = [3, 5, 8, 11, 14, 26, 29, 32, 35, 37].map((board) => ({ board, feet: 7 }));
+export const GUIDE_DOT_FEET = 7;
+
+export const GUIDE_DOTS: readonly LaneSpot[] = [3, 5, 8, 11, 14, 26, 29, 32, 35, 37].map((board) => ({
+    board,
+    feet: GUIDE_DOT_FEET,
+}));
 
 export const RANGE_FINDER_FEET = 3;
 
@@ -41,7 +46,7 @@ export const RANGE_FINDERS: readonly LaneSpot[] = [
 ];
 
 /**
- * How far across the lane a board's centre lies, as the bowler sees it: 0 at the left edge, 1 at the right.
+ * How far across the lane a board's center lies, as the bowler sees it: 0 at the left edge, 1 at the right.
  * Boards count from the bowling-hand gutter, so this is the one place where a drawing mirrors.
  */
 export function acrossLane(board: number, hand: Hand): number {

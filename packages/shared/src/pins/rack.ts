@@ -33,7 +33,3 @@ export function pinSpot({ row, column }: PinPlace, hand: Hand): LaneSpot {
 export function sortPins(pins: Pins): number[] {
     return [...pins].sort((a, b) => a - b);
 }
-
-export function togglePin(pins: Pins, pin: number): number[] {
-    return pins.includes(pin) ? pins.filter((other) => other !== pin) : sortPins([...pins, pin]);
-}

@@ -1,0 +1,78 @@
+import { distinct } from '../basics/collections';
+import { FULL_RACK, sortPins, type Pins } from '../pins/rack';
+import type { Game } from '../records/session';
+import type { Frame, Shot } from '../scoring/frames';
+import { withShot } from '../scoring/sheet';
+import { listedBalls } from '../sessions/ballUse';
+import { isPinByPin, leavesOf } from '../sessions/games';
+import { currentGame, currentTurn, NOTHING_PENDING, withCursor, withGame, withSession, type Night } from './night';
+
+function firstBall({ cursor }: Night): Shot {
+    return { standing: cursor.left, foul: cursor.foul, ballId: cursor.ballId };
+}
+
+function framesWith(night: Night, shots: Shot[]): Frame[] {
+    const { frames } = currentGame(night);
+    const { correcting } = night.cursor;
+    return correcting ? frames.with(correcting - 1, shots) : shots.reduce<Frame[]>(withShot, frames);
+}
+
+function record(night: Night, shots: Shot[]): Night {
+    return withCursor(withGame(night, { frames: framesWith(night, shots) }), NOTHING_PENDING);
+}
+
+/** The pins that the next ball is thrown at as a spare. Empty when there is no such leave. */
+export function pendingLeave(night: Night): Pins {
+    const turn = currentTurn(night);
+    if (turn && !turn.freshRack) return turn.standing;
+    return turn && !turn.fillBall ? night.cursor.left : [];
+}
+
+/** The frames as the sheet shows them, with a first ball that still awaits its result. */
+export function framesOnSheet(night: Night): Frame[] {
+    const { left, correcting } = night.cursor;
+    return left.length > 0 && !correcting ? framesWith(night, [firstBall(night)]) : currentGame(night).frames;
+}
+
+export function leavePins(night: Night, pins: Pins): Night {
+    return currentTurn(night)?.freshRack ? withCursor(night, { left: sortPins(pins), foul: false }) : night;
+}
+
+/** A strike, or whatever the game's last ball left. */
+export function enterFirstBall(night: Night): Night {
+    return currentTurn(night) && pendingLeave(night).length === 0 ? record(night, [firstBall(night)]) : night;
+}
+
+/** A gutter ball or a foul at a fresh rack. */
+export function enterZero(night: Night, foul: boolean): Night {
+    return currentTurn(night)?.freshRack ? enterFirstBall(withCursor(night, { left: [...FULL_RACK], foul })) : night;
+}
+
+export function enterSpareBall(night: Night, shot: Shot): Night {
+    const leave = pendingLeave(night);
+    if (leave.length === 0) return night;
+    const second = { ...shot, standing: leave.filter((pin) => shot.standing.includes(pin)) };
+    return record(night, currentTurn(night)?.freshRack ? [firstBall(night), second] : [second]);
+}
+
+export function correctFrame(night: Night, frame: number): Night {
+    const entered = frame <= currentGame(night).frames.length;
+    return withCursor(night, { ...NOTHING_PENDING, correcting: entered && night.cursor.correcting !== frame ? frame : null });
+}
+
+/** A typed total takes the place of the game's pins. The balls and leaves that they showed are kept. */
+export function enterTotal(night: Night, total: Pick<Game, 'score' | 'strikes'>): Night {
+    const { session, cursor } = night;
+    const game = currentGame(night);
+    const thrown = isPinByPin(game) ? listedBalls(session, cursor.game) : [];
+    const used = distinct(game.score === null ? [...thrown, cursor.ballId] : thrown);
+    const typed = withGame(night, { ...total, frames: [], ballIds: game.ballIds ?? (used.length > 0 ? used : null) });
+    return withCursor(withSession(typed, { leaves: leavesOf(session) }), NOTHING_PENDING);
+}
+
+/** The first game's pair is the session's, until a later game names another. */
+export function enterLanePair(night: Night, lanePair: string | null): Night {
+    const { session, cursor } = night;
+    if (cursor.game === 1 && currentGame(night).lanePair === null) return withSession(night, { lanePair });
+    return withGame(night, { lanePair: lanePair === session.lanePair ? null : lanePair });
+}
