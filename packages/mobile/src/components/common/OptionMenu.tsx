@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { entriesOf } from '../../utils/entriesOf';
+import { ActionMenu } from './ActionMenu';
+import type { GlyphName } from './Glyph';
+import { IconAction } from './IconAction';
+import { TextAction } from './TextAction';
+
+interface OptionMenuProps<Value extends string> {
+    label: string;
+    labels: Record<Value, string>;
+    value: Value;
+    onChange: (value: Value) => void;
+    /** Opens from an icon, in place of the chosen option's name. */
+    icon?: GlyphName;
+}
+
+/** Picks one row of a label table. */
+export function OptionMenu<Value extends string>({ label, labels, value, onChange, icon }: OptionMenuProps<Value>): ReactElement {
+    const entries = entriesOf(labels).map(([option, text]) => ({
+        text,
+        checked: option === value,
+        onPress: () => onChange(option),
+    }));
+    const spoken = `${label}: ${labels[value]}`;
+    return (
+        <ActionMenu entries={entries}>
+            {(open) =>
+                icon ? (
+                    <IconAction icon={icon} label={spoken} ink="muted" onPress={open} />
+                ) : (
+                    <TextAction opensMenu text={labels[value]} label={spoken} onPress={open} />
+                )
+            }
+        </ActionMenu>
+    );
+}

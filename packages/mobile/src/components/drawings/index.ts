@@ -1,0 +1,6 @@
+export * from './AxisLabel';
+export * from './BallIcon';
+export * from './LaneDiagram';
+export * from './PinPicker';
+export * from './PinRack';
+export * from './TrendChart';

@@ -1,0 +1,5 @@
+export * from './AppFrame';
+export * from './DisclaimerCard';
+export * from './Startup';
+export * from './TabScreen';
+export * from './Trouble';

@@ -1,0 +1,30 @@
+export * from './arsenal/arsenalApi';
+export * from './arsenal/arsenalSlice';
+export * from './arsenal/photosApi';
+export * from './compare/compareApi';
+export * from './compare/compareSlice';
+export * from './drafts/draftsApi';
+export * from './hooks';
+export * from './live/liveApi';
+export * from './practice/practiceApi';
+export * from './sessions/sessionsApi';
+export * from './sessions/sessionsSlice';
+export * from './settings/backupThunks';
+export * from './settings/settingsApi';
+export * from './startApp';
+export type { LiveView } from './live/liveSlice';
+export type { AppStore, AppThunk } from './store';
+
+// The shapes that reads come back in.
+export type { ThrownTally } from '../db/compare/comparison';
+export type { KnownNames } from '../db/compare/names';
+export type { Draft } from '../db/drafts';
+export type { TrackedDrill } from '../db/drills';
+export type { BallCondition } from '../db/lineage/conditions';
+export type { BallHistory, LineageEntry } from '../db/lineage/history';
+export type { Additions } from '../db/merge/mergeNotebook';
+export { NewerNotebookError } from '../db/openNotebook';
+export type { SessionReport } from '../db/sessions/bowled';
+export type { SessionMonth, SessionSearch, SessionSummary } from '../db/sessions/list';
+export type { RecordCounts } from '../db/snapshot';
+export type { ImportMode } from '../notebook/backup/importBackup';
