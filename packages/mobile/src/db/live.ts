@@ -1,5 +1,4 @@
-import { resumeNight, type Night, type Session } from '@downlane/shared';
-import { sql } from 'kysely';
+import { resumeNight, type Night, type Session, type SpareHabit } from '@downlane/shared';
 import { readRows } from './bulk';
 import { LATEST_PART, newestFirst, readSession } from './sessions/read';
 import { saveSession } from './sessions/write';
@@ -38,11 +37,6 @@ export async function saveCursor(db: Db, { session, cursor }: Night): Promise<vo
 export async function saveNight(db: Db, night: Night): Promise<void> {
     await saveSession(db, night.session);
     await saveCursor(db, night);
-}
-
-export interface SpareHabit {
-    leave: string;
-    ballId: string;
 }
 
 /** For each leave, the ball still in the bag that was last thrown at it. */

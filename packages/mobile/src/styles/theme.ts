@@ -23,6 +23,7 @@ const LIGHT = {
     onPrimary: GRAY[0],
     tint: NAVY[100],
     danger: RED[700],
+    success: GREEN[700],
     highlight: AMBER[50],
     /** What is selected on a diagram. */
     accent: AMBER[500],
@@ -52,6 +53,7 @@ const DARK: Record<Ink, string> = {
     onPrimary: NAVY[900],
     tint: NAVY[600],
     danger: RED[300],
+    success: GREEN[300],
     highlight: AMBER[900],
     backdrop: '#000000a6',
 };

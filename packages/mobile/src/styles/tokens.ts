@@ -17,6 +17,7 @@ const TABULAR: TextStyle = { fontFamily: FONT.bold, fontVariant: ['tabular-nums'
 export const TYPE = {
     headline: { fontFamily: FONT.semibold, fontSize: 22, lineHeight: 28 },
     title: { fontFamily: FONT.semibold, fontSize: 17, lineHeight: 22 },
+    subtitle: { fontFamily: FONT.semibold, fontSize: 15, lineHeight: 20 },
     reading: { fontFamily: FONT.regular, fontSize: 17, lineHeight: 25 },
     body: { fontFamily: FONT.regular, fontSize: 15, lineHeight: 20 },
     label: { fontFamily: FONT.semibold, fontSize: 14, lineHeight: 19 },

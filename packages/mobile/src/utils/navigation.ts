@@ -14,10 +14,20 @@ export function sessionHref(id: string): Href {
     return { pathname: '/session/[id]', params: { id } };
 }
 
+export function openSession(id: string): void {
+    router.navigate(sessionHref(id));
+}
+
 export function liveHref(id: string): Href {
     return { pathname: '/session/[id]/live', params: { id } };
 }
 
 export function plateHref(id: string): Href {
     return { pathname: '/plate/[id]', params: { id } };
+}
+
+/** Leaves an editor for the detail screen of what it saved. An edited record's is already underneath. */
+export function showSaved(detail: Href, isNew: boolean): void {
+    if (isNew) router.replace(detail);
+    else goBack(detail);
 }

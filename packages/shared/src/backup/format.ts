@@ -6,7 +6,7 @@ import { BALL_RULES, MAX_PHOTOS } from '../records/ball';
 import { CHECKPOINT_RULES } from '../records/checkpoint';
 import { DRILL_RULES } from '../records/drill';
 import { calendarDay, flag, identifier, instant, listOf, oneOf, optional, pinSet, wholeIn } from '../records/rules';
-import { checkStrikes, GAME_RULES, MAX_GAMES, MOVE_RULES, SESSION_RULES } from '../records/session';
+import { checkStrikes, GAME_RULES, LEAVE_RULES, MAX_GAMES, MOVE_RULES, SESSION_RULES } from '../records/session';
 import { DEFAULT_SETTINGS, THEME_CHOICES } from '../records/settings';
 import { checkEventFields, EVENT_RULES } from '../records/surfaceEvent';
 import { FRAMES_PER_GAME } from '../scoring/frames';
@@ -39,7 +39,7 @@ const id = identifier('id');
 const sessionId = identifier('session');
 const ballId = identifier('ball');
 const ballIds = listOf('balls', ballId, MAX_RECORDS.balls);
-const partOfSession = { id, sessionId, ballId: optional(ballId), deletedBallId: optional(ballId) };
+const partOfSession = { id, sessionId, deletedBallId: optional(ballId) };
 
 const shot = z.object({ standing: pinSet(0), foul: orElse(flag('foul'), false), ballId: optional(ballId) });
 
@@ -89,7 +89,7 @@ export const FILE_RECORDS = {
         }),
     surfaceEvents: z.object({ ...EVENT_RULES, id, ballId, sessionId: optional(sessionId) }).superRefine(checkEventFields),
     moves: z.object({ ...MOVE_RULES, ...partOfSession }),
-    spareLeaves: z.object({ ...partOfSession, game: optional(MOVE_RULES.game), pins: pinSet(1), converted: flag('converted') }),
+    spareLeaves: z.object({ ...LEAVE_RULES, ...partOfSession }),
     practiceItems: z.object({
         ...DRILL_RULES,
         id,

@@ -16,6 +16,8 @@ const DAY_STYLES = {
     record: 'd MMM yyyy',
 } as const;
 
+export type DayStyle = keyof typeof DAY_STYLES;
+
 export function dayOf(instant: Date): Day {
     return format(instant, 'yyyy-MM-dd');
 }
@@ -33,7 +35,7 @@ export function daysBetween(earlier: Day, later: Day): number {
     return differenceInCalendarDays(noonOf(later), noonOf(earlier));
 }
 
-export function formatDay(day: Day, style: keyof typeof DAY_STYLES = 'long'): string {
+export function formatDay(day: Day, style: DayStyle = 'long'): string {
     return format(noonOf(day), DAY_STYLES[style]);
 }
 

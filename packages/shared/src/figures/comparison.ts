@@ -1,6 +1,7 @@
 import type { Day } from '../basics/days';
 import { leaveKind, pinsOfLeave, type LeaveKind } from '../pins/leaves';
-import type { Line, SessionType } from '../records/session';
+import type { SessionType } from '../records/session';
+import type { LineUse } from '../sessions/ballUse';
 import type { GameTally, LeaveTally, Tally } from './tally';
 import type { DatedPinfall } from './trend';
 
@@ -31,6 +32,10 @@ export const OPEN_FILTER: CompareFilter = {
     to: null,
 };
 
+export function isFiltered({ ballIds, ...others }: CompareFilter): boolean {
+    return ballIds.length > 0 || Object.values(others).some((value) => value !== null);
+}
+
 export type Grouping = 'ball' | 'pattern' | 'length' | 'venue' | 'league' | 'lanePair' | 'game';
 
 /** A ball id, a name's key, a length in feet, a lane pair or a game number. Null gathers what has none. */
@@ -39,7 +44,7 @@ export type GroupValue = string | number | null;
 export interface GroupTally extends Tally {
     value: GroupValue;
     /** For a ball, its most common feet and target. */
-    line: Pick<Line, 'feetBoard' | 'targetBoard'> | null;
+    line: LineUse | null;
 }
 
 export interface Comparison {

@@ -47,6 +47,10 @@ export function formatAverage(pinfall: Pinfall): string {
     return averageOf(pinfall)?.toFixed(1) ?? NO_FIGURE;
 }
 
+export function describePinfall(pinfall: Pinfall): string {
+    return pinfall.games === 0 ? 'no scored games' : `${formatAverage(pinfall)} over ${plural(pinfall.games, 'game')}`;
+}
+
 function formatPercent(part: number, whole: number): string {
     return whole === 0 ? NO_FIGURE : `${Math.round((part * 100) / whole)}%`;
 }

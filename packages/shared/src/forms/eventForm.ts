@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { checkEventFields, EVENT_RULES, FINISHING_TYPES, type SurfaceEvent } from '../records/surfaceEvent';
+import type { Day } from '../basics/days';
+import { checkEventFields, EVENT_RULES, FINISHING_TYPES, type EventType, type SurfaceEvent } from '../records/surfaceEvent';
 import { asTyped, typedNumber } from './typing';
 
 const fields = z.object({ ...EVENT_RULES, grit: typedNumber(EVENT_RULES.grit), games: typedNumber(EVENT_RULES.games) });
@@ -11,7 +12,7 @@ function blankHiddenFields(values: EventFormValues): EventFormValues {
     return {
         ...values,
         grit: FINISHING_TYPES.includes(values.type) ? values.grit : '',
-        padNote: values.type === 'games-played' ? '' : values.padNote,
+        padNote: FINISHING_TYPES.includes(values.type) ? values.padNote : '',
         games: values.type === 'games-played' ? values.games : '',
     };
 }
@@ -20,4 +21,8 @@ export const eventForm = z.transform(blankHiddenFields).pipe(fields.superRefine(
 
 export function eventFormValues({ type, date, grit, games, padNote, note }: SurfaceEvent): EventFormValues {
     return { type, date, grit: asTyped(grit), games: asTyped(games), padNote: asTyped(padNote), note: asTyped(note) };
+}
+
+export function newEvent(id: string, ballId: string, type: EventType, date: Day): SurfaceEvent {
+    return { id, ballId, type, date, grit: null, games: null, padNote: null, note: null, sessionId: null };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { LengthUnit } from '../basics/lengths';
 import { LANE } from '../lane/markings';
-import { MOVE_RULES, type Move } from '../records/session';
+import { MOVE_RULES, type Line, type Move } from '../records/session';
 import { FRAMES_PER_GAME } from '../scoring/frames';
 import { formatTargetDistance } from '../sessions/lines';
 import { asTyped, landmarkOrLength, typedNumber, type Typed } from './typing';
@@ -31,8 +31,9 @@ export function moveFormValues(move: Move, unit: LengthUnit): MoveFormValues {
 }
 
 /** Where the steppers start when there is no earlier line: the center dot and the second arrow. */
-export function firstLine(ballId: string | null): Move {
-    const line = { feetBoard: 20, targetBoard: 10, targetDistance: 'arrows', breakpointBoard: null };
+const USUAL_LINE: Line = { feetBoard: 20, targetBoard: 10, targetDistance: 'arrows', breakpointBoard: null };
+
+export function firstLine(ballId: string | null, line = USUAL_LINE): Move {
     return { ...line, game: 1, frame: 1, ballId, reason: 'other', result: null };
 }
 

@@ -18,7 +18,9 @@ function spanForm<T extends string | number>(end: z.ZodType<T | null>): z.ZodTyp
     });
 }
 
-export const daySpanForm = spanForm<Day>(optional(calendarDay('date')));
+export function daySpanForm(): z.ZodType<Span<Day>> {
+    return spanForm(optional(calendarDay('date')));
+}
 
 export function lengthSpanForm(unit: LengthUnit): z.ZodType<Span<number>> {
     return spanForm(typedLength('length', PATTERN_FEET_RANGE, unit));

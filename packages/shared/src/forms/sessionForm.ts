@@ -5,6 +5,7 @@ import { lengthFigure, type LengthUnit } from '../basics/lengths';
 import {
     checkStrikes,
     GAME_RULES,
+    LEAVE_RULES,
     PATTERN_FEET_RANGE,
     SESSION_RULES,
     type Game,
@@ -35,6 +36,8 @@ export const totalForm = z
     .object(total)
     .refine(({ score }) => score !== null, { path: ['score'], error: 'score is required' })
     .superRefine(checkStrikes);
+
+export const leaveForm = z.object(LEAVE_RULES);
 
 export const lanePairForm = z.object({ lanePair: GAME_RULES.lanePair });
 

@@ -18,11 +18,11 @@ const SHIFTS_OFFERED = 6;
 
 /** The frame of the next first ball, which is when a move made now takes effect. */
 export function nextMoment(night: Night): Moment {
-    const { game, left, correcting } = night.cursor;
+    const { game, pending, correcting } = night.cursor;
     const { frames, score } = currentGame(night);
     const frame = score === null ? frameInPlay(frames) : null;
     if (frame === null) return game < MAX_GAMES ? { game: game + 1, frame: 1 } : { game, frame: FRAMES_PER_GAME };
-    return { game, frame: left.length > 0 && !correcting ? Math.min(frame + 1, FRAMES_PER_GAME) : frame };
+    return { game, frame: pending && !correcting ? Math.min(frame + 1, FRAMES_PER_GAME) : frame };
 }
 
 export function currentLine(night: Night): Move | undefined {

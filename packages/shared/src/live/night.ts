@@ -1,11 +1,11 @@
 /** A session being bowled, and where the bowler stands in it. */
+import { countTo } from '../basics/collections';
 import type { Day } from '../basics/days';
 import { MAX_GAMES, type Game, type Move, type Session } from '../records/session';
-import { frameInPlay, nextTurn, type Turn } from '../scoring/frames';
-import { listedBalls } from '../sessions/ballUse';
+import { frameInPlay, nextTurn, type Shot, type Turn } from '../scoring/frames';
+import { ballToStartWith, listedBalls } from '../sessions/ballUse';
 import { gameAt, isPinByPin, settleSession } from '../sessions/games';
 import { isOpening } from '../sessions/lines';
-import { countTo } from '../basics/collections';
 
 export interface Cursor {
     /** The game on screen. It may be the one after the session's last, which exists once something is entered. */
@@ -13,9 +13,8 @@ export interface Cursor {
     ballId: string | null;
     /** A frame that is being entered again. */
     correcting: number | null;
-    /** What a first ball left, until the frame's result is entered. */
-    left: number[];
-    foul: boolean;
+    /** A first ball that left pins, until the frame's result is entered. */
+    pending: Shot | null;
 }
 
 export interface Night {
@@ -25,7 +24,7 @@ export interface Night {
 
 export type Occasion = Pick<Session, 'venue' | 'league' | 'type' | 'patternLabel' | 'patternLengthFt'>;
 
-export const NOTHING_PENDING: Pick<Cursor, 'correcting' | 'left' | 'foul'> = { correcting: null, left: [], foul: false };
+export const NOTHING_PENDING: Pick<Cursor, 'correcting' | 'pending'> = { correcting: null, pending: null };
 
 export function startNight(id: string, date: Day, occasion: Occasion, ballId: string | null, opening?: Move): Night {
     const { venue, league, type, patternLabel, patternLengthFt } = occasion;
@@ -37,11 +36,11 @@ export function startNight(id: string, date: Day, occasion: Occasion, ballId: st
     };
 }
 
-/** A new night set up like an earlier one. `activeBallIds` are the balls that may still be picked. */
-export function repeatNight(id: string, date: Day, earlier: Session, activeBallIds: readonly string[]): Night {
+/** A new night that opens as an earlier one did, with its ball if that is among the `active` ones. */
+export function repeatNight(id: string, date: Day, earlier: Session, active: readonly { id: string }[]): Night {
     const opening = earlier.moves.find(isOpening);
-    const candidates = [opening?.ballId, ...listedBalls(earlier, 1), ...(activeBallIds.length === 1 ? activeBallIds : [])];
-    return startNight(id, date, earlier, candidates.find((ballId) => ballId && activeBallIds.includes(ballId)) ?? null, opening);
+    const openedWith = [opening?.ballId, ...listedBalls(earlier, 1)].find((ballId) => active.some((ball) => ball.id === ballId));
+    return startNight(id, date, earlier, openedWith ?? ballToStartWith([earlier], active), opening);
 }
 
 /** Picks a session up where it was left, or else at its next game. */
@@ -77,8 +76,21 @@ export function withCursor(night: Night, change: Partial<Cursor>): Night {
     return { session: night.session, cursor: { ...night.cursor, ...change } };
 }
 
+/** The session's balls become those that were thrown, unless a typed game still takes its own from that list. */
+function withThrownBalls(session: Session): Session {
+    const bowled = countTo(session.games.length).filter((number) => isBowled(gameAt(session, number)));
+    const listInUse = session.games.some((game) => game.score !== null && game.ballIds === null && !isPinByPin(game));
+    return listInUse || bowled.length === 0
+        ? session
+        : { ...session, ballIds: bowled.flatMap((number) => listedBalls(session, number)) };
+}
+
+function isBowled(game: Game): boolean {
+    return game.score !== null || isPinByPin(game);
+}
+
 export function withSession(night: Night, change: Partial<Session>): Night {
-    return { session: settleSession({ ...night.session, ...change }), cursor: night.cursor };
+    return { session: settleSession(withThrownBalls({ ...night.session, ...change })), cursor: night.cursor };
 }
 
 export function withGame(night: Night, change: Partial<Game>): Night {
@@ -93,7 +105,5 @@ export function turnToGame(night: Night, game: number): Night {
 
 /** Whether anything was bowled or written, beyond what starting the night filled in. */
 export function isUntouched({ games, leaves, moves, notes }: Session): boolean {
-    return (
-        games.every((game) => game.score === null && !isPinByPin(game)) && moves.every(isOpening) && leaves.length === 0 && !notes
-    );
+    return !games.some(isBowled) && moves.every(isOpening) && leaves.length === 0 && !notes;
 }

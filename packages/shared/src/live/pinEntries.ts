@@ -1,14 +1,18 @@
 import { distinct } from '../basics/collections';
+import { leaveName } from '../pins/leaves';
 import { FULL_RACK, sortPins, type Pins } from '../pins/rack';
 import type { Game } from '../records/session';
 import type { Frame, Shot } from '../scoring/frames';
-import { withShot } from '../scoring/sheet';
+import { scoreSheet, withShot } from '../scoring/sheet';
 import { listedBalls } from '../sessions/ballUse';
-import { isPinByPin, leavesOf } from '../sessions/games';
+import { isPinByPin, leavesOf, seriesOf } from '../sessions/games';
 import { currentGame, currentTurn, NOTHING_PENDING, withCursor, withGame, withSession, type Night } from './night';
 
-function firstBall({ cursor }: Night): Shot {
-    return { standing: cursor.left, foul: cursor.foul, ballId: cursor.ballId };
+/** The first ball as entered so far: a strike until pins are picked. A corrected frame keeps the ball that bowled it. */
+export function firstBall(night: Night): Shot {
+    const { pending, correcting, ballId } = night.cursor;
+    const corrected = correcting ? currentGame(night).frames[correcting - 1]?.[0] : undefined;
+    return pending ?? { standing: [], foul: false, ballId: corrected?.ballId ?? ballId };
 }
 
 function framesWith(night: Night, shots: Shot[]): Frame[] {
@@ -25,17 +29,36 @@ function record(night: Night, shots: Shot[]): Night {
 export function pendingLeave(night: Night): Pins {
     const turn = currentTurn(night);
     if (turn && !turn.freshRack) return turn.standing;
-    return turn && !turn.fillBall ? night.cursor.left : [];
+    return turn && !turn.fillBall ? firstBall(night).standing : [];
+}
+
+export interface SpareHabit {
+    leave: string;
+    ballId: string;
+}
+
+/** The ball last thrown at the pending leave, tonight or before, and otherwise the one in hand. */
+export function spareBallFor(night: Night, habits: readonly SpareHabit[]): string | null {
+    const name = leaveName(pendingLeave(night));
+    const tonight = leavesOf(night.session).findLast(({ pins, ballId }) => ballId !== null && leaveName(pins) === name);
+    return (tonight ?? habits.find(({ leave }) => leave === name) ?? night.cursor).ballId;
 }
 
 /** The frames as the sheet shows them, with a first ball that still awaits its result. */
 export function framesOnSheet(night: Night): Frame[] {
-    const { left, correcting } = night.cursor;
-    return left.length > 0 && !correcting ? framesWith(night, [firstBall(night)]) : currentGame(night).frames;
+    const { pending, correcting } = night.cursor;
+    return pending && !correcting ? framesWith(night, [pending]) : currentGame(night).frames;
 }
 
-export function leavePins(night: Night, pins: Pins): Night {
-    return currentTurn(night)?.freshRack ? withCursor(night, { left: sortPins(pins), foul: false }) : night;
+/** The finished games, and the one on the sheet at its running score. */
+export function seriesSoFar(night: Night): number {
+    const totals = currentGame(night).score === null ? scoreSheet(framesOnSheet(night)).frames.map(({ total }) => total ?? 0) : [];
+    return seriesOf(night.session.games) + Math.max(0, ...totals);
+}
+
+export function leavePins(night: Night, pins: Pins, foul = false): Night {
+    const pending = pins.length > 0 ? { ...firstBall(night), standing: sortPins(pins), foul } : null;
+    return currentTurn(night)?.freshRack ? withCursor(night, { pending }) : night;
 }
 
 /** A strike, or whatever the game's last ball left. */
@@ -45,7 +68,7 @@ export function enterFirstBall(night: Night): Night {
 
 /** A gutter ball or a foul at a fresh rack. */
 export function enterZero(night: Night, foul: boolean): Night {
-    return currentTurn(night)?.freshRack ? enterFirstBall(withCursor(night, { left: [...FULL_RACK], foul })) : night;
+    return enterFirstBall(leavePins(night, FULL_RACK, foul));
 }
 
 export function enterSpareBall(night: Night, shot: Shot): Night {

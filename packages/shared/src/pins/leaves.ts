@@ -1,3 +1,4 @@
+import { dotted } from '../basics/text';
 import { RACK, sortPins, type Pins } from './rack';
 
 const NICKNAMES: Record<string, readonly string[]> = {
@@ -41,6 +42,12 @@ export function isSplit(pins: Pins): boolean {
     const columns = new Set(standing.map(({ column }) => column));
     const hasGap = Math.max(...columns) - Math.min(...columns) + 1 > columns.size;
     return hasGap || standing.some(({ row, column }) => stands(row, column + 2) && !stands(row - 1, column + 1));
+}
+
+/** "10 pin", or "3-10 · Baby split". */
+export function describeLeave(pins: Pins): string {
+    if (pins.length === 1) return `${leaveName(pins)} pin`;
+    return dotted(leaveName(pins), leaveNickname(pins) ?? (isSplit(pins) && 'Split'));
 }
 
 export const LEAVE_KINDS = ['single', 'multiple', 'split'] as const;

@@ -1,15 +1,17 @@
 import type { z } from 'zod';
 import type { Day } from '../basics/days';
 import { LANE } from '../lane/markings';
-import { FRAMES_PER_GAME, type Frame } from '../scoring/frames';
+import { FRAMES_PER_GAME, PERFECT_GAME, type Frame } from '../scoring/frames';
 import type { SpareAttempt } from '../scoring/sheet';
 import {
     calendarDay,
+    flag,
     identifier,
     numberIn,
     oneOf,
     optional,
     optionalText,
+    pinSet,
     requiredText,
     TEXT_LIMITS,
     wholeIn,
@@ -101,7 +103,7 @@ export const SESSION_RULES = {
 };
 
 export const GAME_RULES = {
-    score: optional(wholeIn('score', { min: 0, max: 300 })),
+    score: optional(wholeIn('score', { min: 0, max: PERFECT_GAME })),
     strikes: optional(wholeIn('strike count', { min: 0, max: 12 })),
     lanePair,
 };
@@ -116,6 +118,13 @@ export const MOVE_RULES = {
     breakpointBoard: optional(wholeIn('breakpoint board', BOARD_RANGE)),
     reason: oneOf('reason', MOVE_REASONS),
     result: optionalText('result', TEXT_LIMITS.line),
+};
+
+export const LEAVE_RULES = {
+    game: optional(MOVE_RULES.game),
+    pins: pinSet(1),
+    ballId: MOVE_RULES.ballId,
+    converted: flag('converted'),
 };
 
 /** Every strike is worth at least ten. */

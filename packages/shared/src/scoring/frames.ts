@@ -1,6 +1,7 @@
 import { FULL_RACK, type Pins } from '../pins/rack';
 
 export const FRAMES_PER_GAME = 10;
+export const PERFECT_GAME = 300;
 
 /** One ball thrown. After a foul every pin it faced counts as standing. */
 export interface Shot {

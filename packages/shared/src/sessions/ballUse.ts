@@ -1,7 +1,7 @@
 /** Which ball gets which game. */
 import { countTo, distinct } from '../basics/collections';
 import type { Game, Session } from '../records/session';
-import { deliveriesOf } from '../scoring/frames';
+import { deliveriesOf, type Frame } from '../scoring/frames';
 import { gameAt, leavesOf } from './games';
 import { isOpening, linesInGame } from './lines';
 
@@ -20,24 +20,33 @@ export interface LineUse {
     games: number;
 }
 
-function firstBallsOf({ frames }: Game): string[] {
+/** As much of a session as decides which balls are listed. The editor's fields are one too. */
+type Listing = Pick<Session, 'ballIds' | 'moves'> & { games: Pick<Game, 'ballIds' | 'frames'>[] };
+
+function firstBallsOf(frames: Frame[]): string[] {
     const deliveries = frames.flatMap((frame, index) => deliveriesOf(frame, index + 1));
     return distinct(deliveries.filter(({ turn }) => turn.freshRack).map(({ shot }) => shot.ballId));
 }
 
-function ballsByDefault(session: Session, number: number): string[] {
-    const thrown = firstBallsOf(gameAt(session, number));
+function ballsByDefault({ games, moves, ballIds }: Listing, number: number): string[] {
+    const thrown = firstBallsOf(games[number - 1]?.frames ?? []);
     if (thrown.length > 0) return thrown;
 
-    const { moves, ballIds } = session;
     if (!moves.find(isOpening)?.ballId) return ballIds;
     const inNoMove = ballIds.filter((id) => !moves.some(({ ballId }) => ballId === id));
     return distinct([...inNoMove, ...linesInGame(moves, number).map(({ ballId }) => ballId)]);
 }
 
-export function listedBalls(session: Session, number: number): string[] {
-    const chosen = gameAt(session, number).ballIds ?? ballsByDefault(session, number);
+export function listedBalls(session: Listing, number: number): string[] {
+    const chosen = session.games[number - 1]?.ballIds ?? ballsByDefault(session, number);
     return distinct([...chosen, ...session.moves.filter(({ game }) => game === number).map(({ ballId }) => ballId)]);
+}
+
+/** For a new session: the only ball, or else the last one used. `recent` is newest first. */
+export function ballToStartWith(recent: readonly Session[], active: readonly { id: string }[]): string | null {
+    if (active.length === 1) return active[0]?.id ?? null;
+    const lastUsed = recent.flatMap((session) => listedBalls(session, session.games.length).reverse());
+    return lastUsed.find((ballId) => active.some(({ id }) => id === ballId)) ?? null;
 }
 
 export function ballUses(session: Session): BallUse[] {

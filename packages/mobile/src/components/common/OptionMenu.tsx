@@ -10,14 +10,22 @@ interface OptionMenuProps<Value extends string> {
     labels: Record<Value, string>;
     value: Value;
     onChange: (value: Value) => void;
-    /** Opens from an icon, in place of the chosen option's name. */
+    /** The menu opens from the chosen option's name, unless one of these is given. */
+    text?: string;
     icon?: GlyphName;
 }
 
 /** Picks one row of a label table. */
-export function OptionMenu<Value extends string>({ label, labels, value, onChange, icon }: OptionMenuProps<Value>): ReactElement {
-    const entries = entriesOf(labels).map(([option, text]) => ({
-        text,
+export function OptionMenu<Value extends string>({
+    label,
+    labels,
+    value,
+    onChange,
+    icon,
+    text = labels[value],
+}: OptionMenuProps<Value>): ReactElement {
+    const entries = entriesOf(labels).map(([option, name]) => ({
+        text: name,
         checked: option === value,
         onPress: () => onChange(option),
     }));
@@ -28,7 +36,7 @@ export function OptionMenu<Value extends string>({ label, labels, value, onChang
                 icon ? (
                     <IconAction icon={icon} label={spoken} ink="muted" onPress={open} />
                 ) : (
-                    <TextAction opensMenu text={labels[value]} label={spoken} onPress={open} />
+                    <TextAction opensMenu text={text} label={spoken} onPress={open} />
                 )
             }
         </ActionMenu>

@@ -7,11 +7,13 @@ interface PageProps {
     narrow?: boolean;
     /** Room to leave under the content. */
     clearance?: number;
+    /** For a page that begins under a row of controls. */
+    snug?: boolean;
     children: ReactNode;
 }
 
 /** The scrolling, padded body of a screen. */
-export function Page({ narrow, clearance = SPACE.xl, children }: PageProps): ReactElement {
+export function Page({ narrow, snug, clearance = SPACE.xl, children }: PageProps): ReactElement {
     const { bottom } = useSafeAreaInsets();
     return (
         <ScrollView
@@ -19,6 +21,7 @@ export function Page({ narrow, clearance = SPACE.xl, children }: PageProps): Rea
                 layout.stack,
                 narrow ? layout.narrow : layout.wide,
                 styles.page,
+                snug && styles.snug,
                 { paddingBottom: bottom + clearance },
             ]}
         >
@@ -29,4 +32,5 @@ export function Page({ narrow, clearance = SPACE.xl, children }: PageProps): Rea
 
 const styles = StyleSheet.create({
     page: { flexGrow: 1, padding: SPACE.lg },
+    snug: { paddingTop: SPACE.xs },
 });

@@ -13,6 +13,8 @@ export * from './Dot';
 export * from './Figure';
 export * from './Glyph';
 export * from './IconAction';
+export * from './Lightbox';
+export * from './ListRow';
 export * from './Meter';
 export * from './MissingScreen';
 export * from './OptionMenu';

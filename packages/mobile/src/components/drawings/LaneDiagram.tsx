@@ -37,15 +37,6 @@ export function LaneDiagram({ lines, dashed, patternLengthFt }: LaneDiagramProps
                 <Path d={lane.oil} fill={LANE_COLORS.oil} />
                 <Path d={lane.markings} fill={LANE_COLORS.marking} />
                 <Path d={lane.pins} fill={LANE_COLORS.pin} stroke={LANE_COLORS.marking} strokeWidth={0.6} />
-                {dashed && (
-                    <Path
-                        d={drawLine(dashed, hand, patternLengthFt).sketch}
-                        fill="none"
-                        stroke={LANE_COLORS.ink}
-                        strokeWidth={1.3}
-                        strokeDasharray="4 3"
-                    />
-                )}
                 {lines.map(({ line, color = LANE_COLORS.ink, dimmed }, index) => {
                     const { sketch, points } = drawLine(line, hand, patternLengthFt);
                     return (
@@ -62,6 +53,15 @@ export function LaneDiagram({ lines, dashed, patternLengthFt }: LaneDiagramProps
                         </G>
                     );
                 })}
+                {dashed && (
+                    <Path
+                        d={drawLine(dashed, hand, patternLengthFt).sketch}
+                        fill="none"
+                        stroke={LANE_COLORS.ink}
+                        strokeWidth={1.3}
+                        strokeDasharray="4 3"
+                    />
+                )}
             </Svg>
         </View>
     );

@@ -58,6 +58,7 @@ export function PinPicker({ pins, onChange, among = FULL_RACK, width = 232, drag
         if (drag.current.raising === undefined) onChange((standing) => sortPins(toggle(standing, pin)));
     };
 
+    /* eslint-disable react-hooks/refs -- the builder only stores these callbacks */
     const sweep = Gesture.Pan()
         .enabled(draggable)
         .runOnJS(true)
@@ -67,6 +68,7 @@ export function PinPicker({ pins, onChange, among = FULL_RACK, width = 232, drag
         .onUpdate(handleDrag)
         // A drag that ends on the pin where it began is followed by a press, which must not undo it.
         .onFinalize(() => setTimeout(() => (drag.current.raising = undefined)));
+    /* eslint-enable react-hooks/refs */
 
     const target = { width: PIN_SPACING_INCHES * scale, height: ROW_SPACING_INCHES * scale };
     return (

@@ -26,13 +26,13 @@ export function PinRack({ pins, width = MINIATURE, selectable }: PinRackProps): 
                 d={fallen}
                 fill={selectable ? ink.card : ink.faint}
                 stroke={selectable ? colors.outline : 'none'}
-                strokeWidth={0.25}
+                strokeWidth={0.2}
             />
             <Path
                 d={standing}
                 fill={selectable ? ink.accent : ink.primary}
                 stroke={selectable ? statuses.warning.text : 'none'}
-                strokeWidth={0.6}
+                strokeWidth={0.45}
             />
         </Svg>
     );

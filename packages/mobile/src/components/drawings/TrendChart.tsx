@@ -1,4 +1,4 @@
-import type { DatedPinfall, Day } from '@downlane/shared';
+import type { DatedPinfall, Day, Period } from '@downlane/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
@@ -14,6 +14,7 @@ export interface TrendSeries {
 
 interface TrendChartProps {
     label: string;
+    period: Period;
     series: TrendSeries[];
     /** Dated events to flag on the time axis, oldest first. */
     marks?: { date: Day; text: string }[];
@@ -23,12 +24,13 @@ interface TrendChartProps {
 const MAX_FULL_MARKS = 12;
 const MARK_LABEL_WIDTH = 34;
 
-export function TrendChart({ label, series, marks = [] }: TrendChartProps): ReactElement {
+export function TrendChart({ label, period, series, marks = [] }: TrendChartProps): ReactElement {
     const { ink } = useAppTheme();
     const [size, handleLayout] = useMeasured();
     const width = size?.width ?? 0;
     const { rows, columns, xOf, draw } = trendGeometry(
         series.flatMap(({ points }) => points),
+        period,
         width
     );
 
@@ -57,7 +59,7 @@ export function TrendChart({ label, series, marks = [] }: TrendChartProps): Reac
                     {!crowded &&
                         withRoom(flags, MARK_LABEL_WIDTH).map(({ at, text }) => <AxisLabel key={at} x={at} y={6} text={text} />)}
                     {series.map(({ color, points }, index) => {
-                        const { line, dots } = draw(points);
+                        const { line, dots } = draw(points, index);
                         return (
                             <G key={index}>
                                 <Path d={line} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />

@@ -5,9 +5,13 @@ import {
     dayOf,
     distinctBy,
     formatDay,
+    moveTo,
     noonOf,
+    PERFECT_GAME,
     type DatedPinfall,
     type Day,
+    type DayStyle,
+    type Period,
     type Point,
 } from '@downlane/shared';
 import { scaleLinear, scaleTime } from 'd3-scale';
@@ -22,7 +26,7 @@ export interface TrendGeometry {
     rows: Tick[];
     columns: Tick[];
     xOf: (day: Day) => number;
-    draw: (points: DatedPinfall[]) => { line: string; dots: string };
+    draw: (points: DatedPinfall[], index: number) => { line: string; dots: string };
 }
 
 export const TREND_HEIGHT = 160;
@@ -35,24 +39,36 @@ export function withRoom(ticks: Tick[], width: number): Tick[] {
     return ticks.reduceRight<Tick[]>((kept, tick) => (kept[0] && kept[0].at - tick.at < width ? kept : [tick, ...kept]), []);
 }
 
-function tickStyle(days: number): Parameters<typeof formatDay>[1] {
+/** Circles, squares, diamonds or triangles, so that series differ by more than their color. */
+export function markers(spots: Point[], series: number, r: number): string {
+    const d = r * 1.4;
+    const outline = [
+        null,
+        `m${-r} ${-r}h${2 * r}v${2 * r}h${-2 * r}Z`,
+        `m0 ${-d}l${d} ${d}l${-d} ${d}l${-d} ${-d}Z`,
+        `m0 ${-d}l${d} ${d + r}h${-2 * d}Z`,
+    ][series];
+    return outline ? spots.map((spot) => moveTo(spot) + outline).join('') : circles(spots, r);
+}
+
+function tickStyle(days: number, period: Period): DayStyle {
     if (days > 900) return 'year';
-    return days > 120 ? 'shortMonth' : 'short';
+    return days > 150 || period !== 'day' ? 'shortMonth' : 'short';
 }
 
 /** Scales that hold every one of the points, of which there must be some. */
-export function trendGeometry(points: DatedPinfall[], width: number): TrendGeometry {
+export function trendGeometry(points: DatedPinfall[], period: Period, width: number): TrendGeometry {
     const days = points.map(({ date }) => date).sort();
     const [first = '', last = first] = [days[0], days.at(-1)];
     const averages = points.map((point) => averageOf(point) ?? 0);
 
     const x = scaleTime([noonOf(first), noonOf(last)], [TREND_MARGIN.left + 12, width - TREND_MARGIN.right - 6]);
     const y = scaleLinear(
-        [Math.max(0, Math.min(...averages) - 3), Math.min(300, Math.max(...averages) + 3)],
+        [Math.max(0, Math.min(...averages) - 3), Math.min(PERFECT_GAME, Math.max(...averages) + 3)],
         [TREND_HEIGHT - TREND_MARGIN.bottom, TREND_MARGIN.top]
     ).nice(3);
     const xOf = (day: Day): number => x(noonOf(day));
-    const style = tickStyle(daysBetween(first, last));
+    const style = tickStyle(daysBetween(first, last), period);
     const columnDays = [first, ...x.ticks(5).map(dayOf)];
 
     return {
@@ -65,7 +81,7 @@ export function trendGeometry(points: DatedPinfall[], width: number): TrendGeome
             ),
             LABEL_WIDTH
         ),
-        draw(series) {
+        draw(series, index) {
             const spots = series.map((point): Point => ({ x: xOf(point.date), y: y(averageOf(point) ?? 0) }));
             return {
                 line:
@@ -73,7 +89,7 @@ export function trendGeometry(points: DatedPinfall[], width: number): TrendGeome
                         (spot) => spot.x,
                         (spot) => spot.y
                     )(spots) ?? '',
-                dots: circles(spots, spots.length > 20 ? 2 : 3),
+                dots: markers(spots, index, spots.length > 20 ? 2 : 3),
             };
         },
     };

@@ -15,18 +15,24 @@ export function DayField<Values extends FieldValues>({ control, name, label, opt
     const { DayChooser } = useServices();
     const { field, fieldState } = useController({ control, name });
     const day: Day | null = field.value;
+
+    const handleChange = (picked: Day | null): void => {
+        field.onChange(picked);
+        field.onBlur();
+    };
+
     return (
         <FieldFrame label={label} error={fieldState.error?.message}>
             <DayChooser
                 label={label}
                 value={day}
-                onChange={field.onChange}
+                onChange={handleChange}
                 renderField={(open) => (
                     <PickedValue label={label} text={day ? formatDay(day) : 'Not set'} icon="calendar" onPress={open} />
                 )}
             />
             {optional && day && (
-                <IconAction icon="close" label={`Clear ${label.toLowerCase()}`} ink="muted" onPress={() => field.onChange(null)} />
+                <IconAction icon="close" label={`Clear ${label.toLowerCase()}`} ink="muted" onPress={() => handleChange(null)} />
             )}
         </FieldFrame>
     );

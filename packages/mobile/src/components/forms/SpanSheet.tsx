@@ -12,7 +12,7 @@ import { TextField } from './TextField';
 
 export interface SpanSheetProps<End> {
     title: string;
-    rules: z.ZodType<Span<End>>;
+    rules: () => z.ZodType<Span<End>>;
     span: Span<End>;
     presets: Record<string, Span<End>>;
     /** How a number stands in its field. Without it, the ends are days. */
@@ -24,7 +24,7 @@ export interface SpanSheetProps<End> {
 /** Sets a filter's range from a preset, or by its two ends. */
 export function SpanSheet<End>({ title, rules, span, presets, typed, onChange, onClose }: SpanSheetProps<End>): ReactElement {
     const inField = (end: End | null): unknown => (typed ? (end === null ? '' : typed(end)) : end);
-    const form = useRuledForm(rules, { from: inField(span.from), to: inField(span.to) });
+    const form = useRuledForm(rules(), { from: inField(span.from), to: inField(span.to) });
 
     const handlePreset = (preset: Span<End>): void => {
         onChange(preset);

@@ -15,6 +15,8 @@ interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values> 
     placeholder?: string;
     /** For screen readers, where the label alone would not tell this field from its neighbors. */
     spokenLabel?: string;
+    /** Another field whose rule depends on this one. */
+    affects?: FieldProps<Values>['name'];
     style?: StyleProp<ViewStyle>;
 }
 
@@ -30,10 +32,16 @@ const KINDS = {
 const renderInSheet: InputProps['render'] = ({ ref, ...props }) => <BottomSheetTextInput {...props} ref={(input) => ref(input)} />;
 
 export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactElement {
-    const { control, name, label, kind = 'sentence', placeholder, spokenLabel, style } = props;
-    const { field, fieldState, formState } = useController({ control, name });
+    const { control, name, label, kind = 'sentence', placeholder, spokenLabel, affects, style } = props;
+    const { field, fieldState, formState } = useController({ control, name, rules: { deps: affects } });
+    const { ref, value, onChange, onBlur } = field;
     const inSheet = useContext(InSheetContext);
     const [typing, setTyping] = useState(false);
+
+    const handleBlur = (): void => {
+        setTyping(false);
+        onBlur();
+    };
 
     // "2" on its way to "2000" is not yet a mistake, but more digits cannot mend a number that is too big.
     const unfinished = typing && !formState.isSubmitted && fieldState.error?.type !== 'too_big';
@@ -42,15 +50,15 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
         <View style={style}>
             <TextInput
                 mode="outlined"
-                ref={field.ref}
+                ref={ref}
                 label={label}
                 accessibilityLabel={spokenLabel ?? label}
                 placeholder={placeholder}
-                value={field.value ?? ''}
+                value={value ?? ''}
                 error={error !== undefined}
-                onChangeText={field.onChange}
+                onChangeText={onChange}
                 onFocus={() => setTyping(true)}
-                onBlur={() => setTyping(false)}
+                onBlur={handleBlur}
                 render={inSheet ? renderInSheet : undefined}
                 outlineStyle={styles.outline}
                 style={styles.input}

@@ -10,7 +10,7 @@ import {
     type SpareTally,
 } from '@downlane/shared';
 import { sql } from 'kysely';
-import { readAll, readRows } from '../bulk';
+import { readAll } from '../bulk';
 import { LATEST_PART } from '../sessions/read';
 import type { Db } from '../tables';
 import { inMatchingSession, isCovered, isPicked, matchingSessions } from './coverage';
@@ -30,24 +30,21 @@ async function readGroups(db: Db, { filter, by }: ComparisonRequest): Promise<Gr
         lines: db
             .selectFrom('lineUse')
             .innerJoin('session', 'session.serial', 'lineUse.serial')
-            .select(['ballId', 'feetBoard', 'targetBoard'])
+            .select(['ballId', 'feetBoard', 'targetBoard', sql<number>`sum(games)`.as('games')])
             .where(sql.lit(by === 'ball'))
             .where(inMatchingSession('lineUse', filter))
             .where(isPicked(filter, 'ballId'))
             .groupBy(['ballId', 'feetBoard', 'targetBoard'])
-            .orderBy(sql`sum(games)`, 'desc')
+            .orderBy('games', 'desc')
             .orderBy(LATEST_PART, 'desc'),
     });
     return [...new Set([...games, ...spares].map(({ value }) => value))]
-        .map((value): GroupTally => {
-            const line = lines.find(({ ballId }) => ballId === value);
-            return {
-                ...(games.find((row) => row.value === value) ?? NO_GAMES),
-                ...(spares.find((row) => row.value === value) ?? NO_SPARES),
-                value,
-                line: line ? { feetBoard: line.feetBoard, targetBoard: line.targetBoard } : null,
-            };
-        })
+        .map((value): GroupTally => ({
+            ...(games.find((row) => row.value === value) ?? NO_GAMES),
+            ...(spares.find((row) => row.value === value) ?? NO_SPARES),
+            value,
+            line: lines.find(({ ballId }) => ballId === value) ?? null,
+        }))
         .sort((a, b) => b.games - a.games || b.attempts - a.attempts);
 }
 

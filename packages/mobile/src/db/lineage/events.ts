@@ -1,4 +1,4 @@
-import { markAt, type Place, type SurfaceEvent } from '@downlane/shared';
+import { markAt, type Place, type PlacedEvent, type SurfaceEvent } from '@downlane/shared';
 import { sql } from 'kysely';
 import type { Db } from '../tables';
 import { nextPosition, vacate } from './places';
@@ -35,12 +35,11 @@ async function relocate(db: Db, { id, ballId }: SurfaceEvent, place: Place): Pro
 }
 
 async function choosePosition(db: Db, { event, beforeGames }: EventEntry): Promise<number> {
-    const positions = db.selectFrom('event').select('position');
-    const sameDay = positions.where('ballId', '=', event.ballId).where('date', '=', event.date);
+    const sameDay = db.selectFrom('event').select('position').where('ballId', '=', event.ballId).where('date', '=', event.date);
     const firstGames = beforeGames && (await sameDay.where('games', 'is not', null).orderBy('position').executeTakeFirst());
     if (firstGames) return vacate(db, event.ballId, firstGames.position);
 
-    const saved = await positions.where('id', '=', event.id).executeTakeFirst();
+    const saved = await sameDay.where('id', '=', event.id).executeTakeFirst();
     return saved?.position ?? nextPosition(db, event.ballId);
 }
 
@@ -62,7 +61,8 @@ export interface EventNudge {
 
 /** Moves an event past its neighbor within the day. */
 export async function nudgeEvent(db: Db, { id, to }: EventNudge): Promise<void> {
-    const event = await db.selectFrom('event').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+    const event = await db.selectFrom('event').selectAll().where('id', '=', id).executeTakeFirst();
+    if (!event) return;
     const neighbor = await db
         .selectFrom('event')
         .select('position')
@@ -75,6 +75,11 @@ export async function nudgeEvent(db: Db, { id, to }: EventNudge): Promise<void> 
 
     const position = await vacate(db, event.ballId, neighbor.position + (to === 'earlier' ? 0 : 1));
     await relocate(db, event, { date: event.date, position });
+}
+
+/** Undoes a deletion. */
+export async function restoreEvent(db: Db, event: PlacedEvent): Promise<void> {
+    await db.replaceInto('event').values(event).execute();
 }
 
 export async function deleteEvent(db: Db, id: string): Promise<void> {

@@ -7,7 +7,7 @@ import { NO_GAME, type Db } from '../tables';
 import { bySerial } from './read';
 
 export interface SessionSearch {
-    text?: string;
+    text: string;
     /** Only the sessions behind a figure on Compare. */
     behind?: FigureScope;
     /** Only those earlier than this session. */
@@ -17,6 +17,13 @@ export interface SessionSearch {
 export interface SessionMonth {
     month: Day;
     serials: number[];
+}
+
+export interface FoundSessions {
+    /** Newest first. */
+    months: SessionMonth[];
+    /** Whether text narrowed them. */
+    searched: boolean;
 }
 
 export interface SessionSummary extends Pick<Session, 'id' | 'date' | 'venue' | 'league' | 'type' | 'ballIds'> {
@@ -30,8 +37,7 @@ function isEarlierThan(id: string): RawBuilder<boolean> {
     return sql`(session.date, session.serial) < (select date, serial from session as later where later.id = ${id})`;
 }
 
-/** Newest first. */
-export async function readSessionMonths(db: Db, { text = '', behind, beforeId }: SessionSearch): Promise<SessionMonth[]> {
+export async function readSessionMonths(db: Db, { text, behind, beforeId }: SessionSearch): Promise<FoundSessions> {
     const conditions = [
         ...searchWords(text)
             .slice(0, MAX_SEARCH_WORDS)
@@ -46,7 +52,11 @@ export async function readSessionMonths(db: Db, { text = '', behind, beforeId }:
         .where((eb) => eb.and(conditions))
         .groupBy('month')
         .orderBy('month', 'desc');
-    return (await readRows(db, months)).map(({ month, serials }) => ({ month, serials: serials.split(',').map(Number) }));
+    const rows = await readRows(db, months);
+    return {
+        searched: text !== '',
+        months: rows.map(({ month, serials }) => ({ month, serials: serials.split(',').map(Number) })),
+    };
 }
 
 export async function readSessionSummaries(db: Db, serials: number[]): Promise<SessionSummary[]> {

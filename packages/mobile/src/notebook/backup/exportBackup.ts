@@ -4,6 +4,7 @@ import type { Notebook, OnProgress } from '../notebook';
 import { writeBackup } from './writeBackup';
 
 export async function exportBackup(notebook: Notebook, onProgress: OnProgress): Promise<void> {
+    onProgress(0);
     const name = `Downlane-${today()}.json`;
     const uri = await notebook.db
         .transaction()

@@ -58,6 +58,7 @@ export async function importContents(
     mode: ImportMode,
     onProgress: OnProgress
 ): Promise<Additions> {
+    onProgress(0);
     try {
         return await notebook.db.transaction().execute(async (db) => {
             if (mode === 'replace') await eraseRecords(db);

@@ -2,10 +2,11 @@ import type { Ball } from '@downlane/shared';
 import { deleteBall, readBalls, saveBall, setRetired } from '../../db/balls';
 import { deleteCheckpoint, markCheckpointDone, saveCheckpoint } from '../../db/lineage/checkpoints';
 import { readConditions, type BallCondition } from '../../db/lineage/conditions';
-import { deleteEvent, nudgeEvent, saveEvent } from '../../db/lineage/events';
+import { deleteEvent, nudgeEvent, restoreEvent, saveEvent } from '../../db/lineage/events';
 import { readHistory } from '../../db/lineage/history';
 import { sweepPhotos } from '../../notebook/photos';
 import { notebookApi, reading, writing } from '../notebookApi';
+import type { AppThunk } from '../store';
 
 export const arsenalApi = notebookApi.injectEndpoints({
     endpoints: (build) => ({
@@ -22,6 +23,7 @@ export const arsenalApi = notebookApi.injectEndpoints({
 
         saveEvent: build.mutation({ queryFn: writing(saveEvent), invalidatesTags: ['Lineage'] }),
         nudgeEvent: build.mutation({ queryFn: writing(nudgeEvent), invalidatesTags: ['Lineage'] }),
+        restoreEvent: build.mutation({ queryFn: writing(restoreEvent), invalidatesTags: ['Lineage'] }),
         deleteEvent: build.mutation({ queryFn: writing(deleteEvent), invalidatesTags: ['Lineage'] }),
 
         saveCheckpoint: build.mutation({ queryFn: writing(saveCheckpoint), invalidatesTags: ['Lineage'] }),
@@ -29,6 +31,12 @@ export const arsenalApi = notebookApi.injectEndpoints({
         deleteCheckpoint: build.mutation({ queryFn: writing(deleteCheckpoint), invalidatesTags: ['Lineage'] }),
     }),
 });
+
+/** Resolves once the list of balls has been read again after a write, so that a screen about a new ball finds it. */
+export function ballsReread(): AppThunk {
+    return async (dispatch) =>
+        void (await dispatch(arsenalApi.endpoints.balls.initiate(undefined, { subscribe: false, forceRefetch: true })));
+}
 
 export const {
     useConditionsQuery,
@@ -38,6 +46,7 @@ export const {
     useDeleteBallMutation,
     useSaveEventMutation,
     useNudgeEventMutation,
+    useRestoreEventMutation,
     useDeleteEventMutation,
     useSaveCheckpointMutation,
     useMarkCheckpointDoneMutation,

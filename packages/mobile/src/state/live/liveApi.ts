@@ -63,7 +63,7 @@ export function enter(change: NightChange): AppThunk {
 
 /** The timeline one step back: first whatever is half entered, then entry by entry. */
 export function stepBack({ night, past }: Timeline): Timeline {
-    if (night.cursor.left.length > 0 || night.cursor.correcting) return { night: withCursor(night, NOTHING_PENDING), past };
+    if (night.cursor.pending || night.cursor.correcting) return { night: withCursor(night, NOTHING_PENDING), past };
     return { night: past.at(-1) ?? takeBack(night) ?? night, past: past.slice(0, -1) };
 }
 

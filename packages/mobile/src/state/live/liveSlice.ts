@@ -1,6 +1,5 @@
-import type { Night, Session } from '@downlane/shared';
+import type { Night, Session, SpareHabit } from '@downlane/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SpareHabit } from '../../db/live';
 
 export interface Timeline {
     night: Night;

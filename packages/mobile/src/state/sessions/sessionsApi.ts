@@ -1,4 +1,5 @@
 import type { Session, Wording } from '@downlane/shared';
+import { readDraft, type Draft } from '../../db/drafts';
 import { readReport, type SessionReport } from '../../db/sessions/bowled';
 import { readSessionMonths, readSessionSummaries } from '../../db/sessions/list';
 import { readSession } from '../../db/sessions/read';
@@ -13,7 +14,6 @@ const SCROLLED_PAST_SECONDS = 5;
 export const {
     useSessionMonthsQuery,
     useSessionSummariesQuery,
-    useSessionQuery,
     useReportQuery,
     useRecentSessionsQuery,
     useLastVisitQuery,
@@ -27,7 +27,6 @@ export const {
             providesTags: ['Sessions'],
             keepUnusedDataFor: SCROLLED_PAST_SECONDS,
         }),
-        session: build.query({ queryFn: reading(readSession), providesTags: ['Sessions'] }),
         report: build.query({ queryFn: reading(readReport), providesTags: ['Sessions', 'Balls', 'Lineage'] }),
         recentSessions: build.query<Session[], void>({ queryFn: reading(readRecentSessions), providesTags: ['Sessions'] }),
         lastVisit: build.query({ queryFn: reading(readLastVisit), providesTags: ['Sessions'] }),
@@ -36,6 +35,26 @@ export const {
         deleteSession: build.mutation({ queryFn: writing(deleteSession), invalidatesTags: ['Sessions'] }),
     }),
 });
+
+export const NEW_SESSION = 'new';
+
+export interface SessionEdit {
+    /** Absent for a new session. */
+    session?: Session;
+    /** Newest first. */
+    recent: Session[];
+    draft: Draft;
+}
+
+/** What the editor starts from, read afresh. Null when there is no such session. */
+export function loadSessionEdit(id: string): AppThunk<SessionEdit | null> {
+    return async (_dispatch, _, { db }) => {
+        const session = id === NEW_SESSION ? undefined : await readSession(db, id);
+        return session === null
+            ? null
+            : { session, recent: await readRecentSessions(db), draft: await readDraft(db, `session/${id}`) };
+    };
+}
 
 export function exportBrief(report: SessionReport, wording: Wording): AppThunk {
     return (_dispatch, _, notebook) => shareBrief(notebook, report, wording);

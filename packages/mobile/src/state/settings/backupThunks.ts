@@ -1,5 +1,6 @@
 import type { NotebookContents } from '@downlane/shared';
 import type { Additions } from '../../db/merge/mergeNotebook';
+import { countRecords, type RecordCounts } from '../../db/snapshot';
 import { exportBackup } from '../../notebook/backup/exportBackup';
 import { importContents, inspectBackup, type ImportMode } from '../../notebook/backup/importBackup';
 import { eraseNotebook } from '../../notebook/eraseNotebook';
@@ -9,6 +10,10 @@ import { notebookCleared } from '../notebookCleared';
 import type { AppThunk } from '../store';
 
 const rereadAll = notebookApi.util.invalidateTags([...TAGS]);
+
+export function loadRecordCounts(): AppThunk<RecordCounts> {
+    return (_dispatch, _, { db }) => countRecords(db);
+}
 
 export function exportAll(onProgress: OnProgress): AppThunk {
     return async (dispatch, _, notebook) => {
@@ -34,10 +39,10 @@ export function importAll(contents: NotebookContents, mode: ImportMode, onProgre
     };
 }
 
-export function deleteAll(): AppThunk {
+export function deleteAll(onProgress: OnProgress): AppThunk {
     return async (dispatch, _, notebook) => {
         try {
-            await eraseNotebook(notebook);
+            await eraseNotebook(notebook, onProgress);
         } finally {
             dispatch(notebookCleared());
             dispatch(rereadAll);

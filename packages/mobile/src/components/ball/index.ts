@@ -1,0 +1,2 @@
+export * from './BallDetail';
+export * from './BallEditor';

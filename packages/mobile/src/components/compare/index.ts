@@ -1,0 +1,4 @@
+export * from './CompareFilters';
+export * from './ComparisonPage';
+export * from './FigureSessions';
+export * from './LeaveDetail';

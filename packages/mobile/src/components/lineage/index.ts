@@ -1,0 +1,3 @@
+export * from './EventSheet';
+export * from './GritField';
+export * from './LineageList';

@@ -1,0 +1,2 @@
+export * from './BowlNowButton';
+export * from './LiveNight';

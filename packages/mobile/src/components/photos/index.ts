@@ -1,0 +1,3 @@
+export * from './BallPortrait';
+export * from './PhotoStrip';
+export * from './usePhotoPicking';

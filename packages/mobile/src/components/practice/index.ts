@@ -1,0 +1,2 @@
+export * from './DrillSheet';
+export * from './PracticeQueue';

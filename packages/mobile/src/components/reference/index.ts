@@ -1,0 +1,4 @@
+export * from './handbook';
+export * from './PlateDetail';
+export * from './PlateList';
+export * from './PlateRow';

@@ -1,0 +1,4 @@
+export * from './CheckpointsCard';
+export * from './ServiceButton';
+export * from './ServiceList';
+export * from './serviceTags';

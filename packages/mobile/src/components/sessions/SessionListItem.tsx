@@ -1,0 +1,27 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKept, useWhileFocused } from '../../hooks';
+import { useSessionSummariesQuery } from '../../state';
+import { Card, TextAction } from '../common';
+import { SessionCard } from './SessionCard';
+
+interface SessionListItemProps {
+    serial: number;
+    page: number[];
+    onOpen: (id: string) => void;
+}
+
+export const SessionListItem = memo(function SessionListItem({ serial, page, onOpen }: SessionListItemProps): ReactElement {
+    const { data, isError, refetch } = useKept(useSessionSummariesQuery(page, useWhileFocused()));
+    const session = data?.find((summary) => summary.serial === serial);
+    if (session) return <SessionCard session={session} onOpen={onOpen} />;
+    return (
+        <Card style={styles.unread}>
+            {isError && <TextAction icon="refresh" text="This session couldn't be read. Try again" onPress={refetch} />}
+        </Card>
+    );
+});
+
+const styles = StyleSheet.create({
+    unread: { height: 115, justifyContent: 'center' },
+});

@@ -1,0 +1,6 @@
+export * from './LastVisit';
+export * from './MoveSheet';
+export * from './recentOccasions';
+export * from './Scoreboard';
+export * from './SessionFinder';
+export * from './SessionTypeTag';

@@ -1,0 +1,4 @@
+export * from './AboutCard';
+export * from './DataCard';
+export * from './ImportFlow';
+export * from './PreferencesCard';
