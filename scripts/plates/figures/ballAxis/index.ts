@@ -1,0 +1,4 @@
+export * from './Axle';
+export * from './FilmStrip';
+export * from './RollFromAbove';
+export * from './TiltedBall';

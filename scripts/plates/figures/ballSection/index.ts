@@ -1,0 +1,5 @@
+export * from './BallSection';
+export * from './CoverWedge';
+export * from './Diameter';
+export * from './EdgeLens';
+export * from './section';

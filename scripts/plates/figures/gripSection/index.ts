@@ -1,0 +1,5 @@
+export * from './grip';
+export * from './LinedHole';
+export * from './Liner';
+export * from './PitchLens';
+export * from './SpanArc';
