@@ -1,0 +1,3 @@
+export * from './OilFilm';
+export * from './OilMap';
+export * from './WornTrack';
