@@ -1,0 +1,2 @@
+export { Knockout } from './Knockout';
+export { Stepladder } from './Stepladder';

@@ -1,0 +1,4 @@
+export { Findings } from './Findings';
+export { row } from './layout';
+export { RackCount } from './RackCount';
+export { frameGain, Scoresheet } from './Scoresheet';
