@@ -88,7 +88,7 @@ export function LiveNight({ live }: LiveNightProps): ReactElement {
 const styles = StyleSheet.create({
     finish: { marginRight: SPACE.sm },
     sideBySide: { flexDirection: 'row' },
-    sheet: { flexBasis: 206, flexShrink: 0 },
+    sheet: { flexBasis: 222, flexShrink: 0 },
     context: { gap: SPACE.sm - 2, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
     pad: { gap: SPACE.xs, paddingHorizontal: SPACE.md, justifyContent: 'flex-end' },
     tray: {

@@ -2,6 +2,7 @@ import {
     BackupRefusal,
     checkFile,
     checkRecord,
+    checkVersion,
     MAX_BACKUP_BYTES,
     refuseRecord,
     toContents,
@@ -31,13 +32,21 @@ async function readContents(notebook: Notebook, uri: string, onProgress: OnProgr
 
     const parser = parseInPieces();
     const photoNames = new Map<string, string>();
+    let photoFault: unknown;
     let bytesRead = 0;
     await notebook.files.readInPieces(uri, async (bytes) => {
-        for (const photo of parser.write(bytes)) await stagePhoto(notebook, photo, photoNames);
+        for (const photo of parser.write(bytes)) {
+            photoFault ??= await stagePhoto(notebook, photo, photoNames).catch((error: unknown) => error);
+        }
         bytesRead += bytes.length;
         onProgress(bytesRead / size);
     });
-    return toContents(checkFile(parser.end(), new Set(photoNames.keys())), photoNames);
+
+    // Another app's file is refused as that, and not for what it calls photos.
+    const file = parser.end();
+    checkVersion(file.schemaVersion);
+    if (photoFault) throw photoFault;
+    return toContents(checkFile(file, new Set(photoNames.keys())), photoNames);
 }
 
 /** Checks a whole file and changes no record. Its photos wait on disk for `importContents`, or for the next sweep. */

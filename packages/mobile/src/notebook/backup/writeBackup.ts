@@ -18,11 +18,6 @@ import type { Notebook, OnProgress } from '../notebook';
 
 type Lists = { [List in ListName]: Page<FileRecord<List>>[] };
 
-/** Absent fields are left out. In a list, such as the scores, a null stays. */
-function toJson(value: unknown): string {
-    return JSON.stringify(value, (_, field: unknown) => field ?? undefined);
-}
-
 function toFileCheckpoint({
     position,
     carriedGames,
@@ -86,19 +81,19 @@ export async function writeBackup(
     const pageCount = lists.flatMap(([, pages]) => pages).length;
     let pagesDone = 0;
 
-    await append(`{\n"schemaVersion": ${BACKUP_VERSION},\n"settings": ${toJson(await readSettings(notebook.db))},\n`);
+    await append(`{\n"schemaVersion": ${BACKUP_VERSION},\n"settings": ${JSON.stringify(await readSettings(notebook.db))},\n`);
     for (const [name, pages] of lists) {
         await append(`"${name}": [`);
         let separator = '\n';
         for (const page of pages) {
             const records = await page();
             if (records.length > 0) {
-                await append(separator + records.map(toJson).join(',\n'));
+                await append(separator + records.map((record) => JSON.stringify(record)).join(',\n'));
                 separator = ',\n';
             }
             onProgress(++pagesDone / pageCount);
         }
         await append('\n],\n');
     }
-    await append(`"deletedBallIds": ${toJson([...deletedBallIds])}\n}\n`);
+    await append(`"deletedBallIds": ${JSON.stringify([...deletedBallIds])}\n}\n`);
 }
