@@ -4,7 +4,6 @@ const UNCOMPILED = [
     '@react-navigation',
     'standard-navigation',
     '@gorhom',
-    '@shopify',
     '@reduxjs',
     'react-redux',
     'immer',

@@ -10,14 +10,5 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet
 // The native halves that cannot run under Jest.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-    const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
-    return {
-        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-        measureParentSize: box(844),
-        measureFirstChildLayout: box(844),
-        measureItemLayout: box(100),
-    };
-});
 
 configure({ asyncUtilTimeout: 5000 });

@@ -16,7 +16,7 @@ export type { LiveView } from './live/liveSlice';
 export type { AppStore, AppThunk } from './store';
 
 // The shapes that reads come back in.
-export type { ThrownTally } from '../db/compare/comparison';
+export type { ThrownTally } from '../db/compare/leaveByBall';
 export type { KnownNames } from '../db/compare/names';
 export type { Draft } from '../db/drafts';
 export type { TrackedDrill } from '../db/drills';

@@ -15,6 +15,7 @@ export * from './Glyph';
 export * from './IconAction';
 export * from './Lightbox';
 export * from './ListRow';
+export * from './LongList';
 export * from './Meter';
 export * from './MissingScreen';
 export * from './OptionMenu';

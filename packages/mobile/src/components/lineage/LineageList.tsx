@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction, useNotify } from '../../hooks';
 import { useDeleteEventMutation, useRestoreEventMutation, type BallHistory, type LineageEntry } from '../../state';
 import { layout, RADIUS, SPACE, useAppTheme } from '../../styles';
-import { AppText } from '../common';
+import { AppText, LongList } from '../common';
 import { EventSheet } from './EventSheet';
 import { LineageRow } from './LineageRow';
 
@@ -37,10 +36,10 @@ export function LineageList({ history, children }: LineageListProps): ReactEleme
 
     return (
         <>
-            <FlashList
+            <LongList
                 data={entries}
+                initialNumToRender={children ? 3 : 16}
                 keyExtractor={({ id }) => id}
-                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.list}
                 ListHeaderComponent={
                     <View style={layout.stack}>

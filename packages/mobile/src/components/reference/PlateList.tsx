@@ -1,9 +1,8 @@
 import { plural, type ReferencePlate } from '@downlane/shared';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { layout, SPACE } from '../../styles';
-import { AppButton, AppText, Choice, ChoiceStrip, Prompt, SearchField } from '../common';
+import { AppButton, AppText, Choice, ChoiceStrip, LongList, Prompt, SearchField } from '../common';
 import { CATEGORIES, searchPlates } from './handbook';
 import { PlateRow } from './PlateRow';
 
@@ -23,7 +22,7 @@ function renderPlate({ item }: { item: ReferencePlate }): ReactElement {
 }
 
 export function PlateList(): ReactElement {
-    const list = useRef<FlashListRef<ReferencePlate>>(null);
+    const list = useRef<FlatList<ReferencePlate>>(null);
     const [{ query, category }, setSearch] = useState(EVERYTHING);
     const plates = useMemo(
         () => searchPlates(query).filter((plate) => category === null || plate.category === category),
@@ -62,14 +61,7 @@ export function PlateList(): ReactElement {
                 </View>
             </View>
             {plates.length > 0 ? (
-                <FlashList
-                    ref={list}
-                    data={plates}
-                    keyExtractor={({ id }) => id}
-                    maintainVisibleContentPosition={{ disabled: true }}
-                    keyboardShouldPersistTaps="handled"
-                    renderItem={renderPlate}
-                />
+                <LongList ref={list} data={plates} keyExtractor={({ id }) => id} renderItem={renderPlate} />
             ) : (
                 <Prompt icon="magnify-close" text="No plates match that search.">
                     <AppButton text="Clear search" onPress={() => handleSearch(EVERYTHING)} />

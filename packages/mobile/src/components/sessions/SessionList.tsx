@@ -1,10 +1,9 @@
 import { chunk, formatDay, plural } from '@downlane/shared';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SessionMonth } from '../../state';
 import { FAB_CLEARANCE, layout, SPACE } from '../../styles';
-import { AppText } from '../common';
+import { AppText, LongList } from '../common';
 import { SessionListItem } from './SessionListItem';
 
 interface SessionListProps {
@@ -32,12 +31,9 @@ function toRows(months: SessionMonth[]): Row[] {
 export const SessionList = memo(function SessionList({ months, onOpen }: SessionListProps): ReactElement {
     const rows = useMemo(() => toRows(months), [months]);
     return (
-        <FlashList
+        <LongList
             data={rows}
             keyExtractor={(row) => ('month' in row ? row.month : String(row.serial))}
-            getItemType={(row) => ('month' in row ? 'month' : 'session')}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
             renderItem={({ item }) => (
                 <View style={[layout.narrow, styles.row]}>

@@ -11,7 +11,7 @@ import {
 import { testNotebook } from '../../../../../test/support/notebook';
 import { aLeave, aMove } from '../../../../../test/support/records';
 import { setRetired } from '../balls';
-import { readLeaveByBall } from '../compare/comparison';
+import { readLeaveByBall } from '../compare/leaveByBall';
 import { readSessionMonths } from '../sessions/list';
 
 let book;

@@ -2,7 +2,7 @@ import { OPEN_FILTER } from '@downlane/shared';
 import { sampleSeason } from '../../../../../dev/sample/season';
 import { memoryPhone } from '../../../../../test/standIns/phone';
 import { testNotebook } from '../../../../../test/support/notebook';
-import { readLeaveByBall } from '../compare/comparison';
+import { readLeaveByBall } from '../compare/leaveByBall';
 import { readTrackedDrills } from '../drills';
 import { readConditions } from '../lineage/conditions';
 import { readHistory } from '../lineage/history';

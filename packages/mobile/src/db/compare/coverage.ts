@@ -43,9 +43,13 @@ function withPickedBall(filter: CompareFilter, share: RawBuilder<boolean>): RawB
     return sql`exists (select 1 from ballUse where ${share} and ${isPicked(filter, 'ballUse.ballId')})`;
 }
 
+/** Every leave counts, and every game that has a score. */
+export function counts(counted: Counted): RawBuilder<boolean> {
+    return counted === 'game' ? sql`game.score is not null` : sql`true`;
+}
+
 export function isCovered(counted: Counted, filter: CompareFilter): RawBuilder<boolean> {
-    const scored = counted === 'game' ? sql`game.score is not null` : sql`true`;
-    return sql`${scored} and ${inMatchingSession(counted, filter)} and ${withPickedBall(filter, ballShares(counted))}`;
+    return sql`${counts(counted)} and ${inMatchingSession(counted, filter)} and ${withPickedBall(filter, ballShares(counted))}`;
 }
 
 export function matchingSessions(db: Db, filter: CompareFilter): SelectQueryBuilder<Tables, 'session', object> {

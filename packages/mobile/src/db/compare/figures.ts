@@ -2,20 +2,14 @@ import type { FigureScope } from '@downlane/shared';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { anyOf } from '../bulk';
 import type { Db } from '../tables';
-import { isCovered, type Counted } from './coverage';
-import { grouped, type Grouped } from './groups';
+import type { Counted } from './coverage';
+import { grouped } from './groups';
 
 const COUNTED: Record<FigureScope['counts'], Counted[]> = { games: ['game'], leaves: ['spareLeave'], both: ['game', 'spareLeave'] };
 
-function rowsInGroup(db: Db, counted: Counted, { filter, group }: FigureScope): Grouped['rows'] {
-    if (!group) return db.selectFrom(counted).where(isCovered(counted, filter));
-    const { rows, value } = grouped(db, counted, filter, group.by);
-    return rows.where(sql<boolean>`${value} is ${group.value}`);
-}
-
-function serialsCounted(db: Db, counted: Counted, scope: FigureScope): Expression<unknown> {
-    const { leaves, thrownBallId } = scope;
-    let rows = rowsInGroup(db, counted, scope);
+function serialsCounted(db: Db, counted: Counted, { filter, group, leaves, thrownBallId }: FigureScope): Expression<unknown> {
+    const covered = grouped(db, counted, filter, group?.by);
+    let rows = covered.rows.where(sql<boolean>`${covered.value} is ${group?.value ?? null}`);
     if (leaves) rows = rows.where('leave', 'in', anyOf(leaves));
     if (thrownBallId !== undefined) rows = rows.where(sql<boolean>`spareLeave.ballId is ${thrownBallId}`);
     return rows.select(sql.id(counted, 'serial').as('serial'));

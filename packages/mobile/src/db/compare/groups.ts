@@ -1,7 +1,7 @@
 import type { CompareFilter, Grouping, GroupValue } from '@downlane/shared';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { NO_GAME, type Db, type Tables } from '../tables';
-import { ballShares, isCovered, isPicked, type Counted } from './coverage';
+import { ballShares, counts, inMatchingSession, isCovered, isPicked, type Counted } from './coverage';
 
 export interface Grouped {
     rows: SelectQueryBuilder<Tables, Counted, object>;
@@ -22,14 +22,15 @@ function contextOf(counted: Counted, by: Exclude<Grouping, 'ball'>): RawBuilder<
 }
 
 /** The covered games or leaves. By ball, each stands once for every ball with a share in it. */
-export function grouped(db: Db, counted: Counted, filter: CompareFilter, by: Grouping): Grouped {
-    if (by !== 'ball') return { rows: db.selectFrom(counted).where(isCovered(counted, filter)), value: contextOf(counted, by) };
+export function grouped(db: Db, counted: Counted, filter: CompareFilter, by?: Grouping): Grouped {
+    if (by !== 'ball')
+        return { rows: db.selectFrom(counted).where(isCovered(counted, filter)), value: by ? contextOf(counted, by) : sql`null` };
 
-    const rows = db
-        .selectFrom(counted)
-        .crossJoin('ballUse')
+    // A cross join fixes the order: starting from the balls' index, the rows come grouped and need no sorting.
+    const rows = (db.selectFrom('ballUse').crossJoin(counted) as Grouped['rows'])
         .where(ballShares(counted))
-        .where(isCovered(counted, { ...filter, ballIds: [] }))
+        .where(counts(counted))
+        .where(inMatchingSession('ballUse', filter))
         .where(isPicked(filter, 'ballUse.ballId'));
     return { rows, value: sql`ballUse.ballId` };
 }

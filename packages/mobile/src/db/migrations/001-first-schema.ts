@@ -90,9 +90,9 @@ CREATE TABLE spareLeave (
     leave TEXT NOT NULL,
     ballId TEXT,
     converted INTEGER NOT NULL,
-    PRIMARY KEY (serial, position)
+    PRIMARY KEY (serial, game, position)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX spareLeaveByPins ON spareLeave (leave, serial, position, game, ballId, converted);
+CREATE INDEX spareLeaveByPins ON spareLeave (leave, ballId, serial, game, position, converted);
 
 CREATE TABLE ballUse (
     serial INTEGER NOT NULL REFERENCES session ON DELETE CASCADE,

@@ -1,4 +1,5 @@
-import { readComparison, readLeaveByBall } from '../../db/compare/comparison';
+import { readComparison } from '../../db/compare/comparison';
+import { readLeaveByBall } from '../../db/compare/leaveByBall';
 import { readKnownNames, type KnownNames } from '../../db/compare/names';
 import { notebookApi, reading } from '../notebookApi';
 
