@@ -20,6 +20,7 @@ export function browserServices(phone: Services): Services {
         share,
         printToFile: async (html) => URL.createObjectURL(new Blob([html], { type: 'text/html' })),
         DayChooser: DateInput,
+        applyTheme: () => {},
         tick: () => {},
     };
 }

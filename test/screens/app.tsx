@@ -10,7 +10,8 @@ export function settle() {
 }
 
 /** Starts the real routes on a phone in memory. */
-export async function launch({ services }, initialUrl = '/') {
+export async function launch(phone, initialUrl = '/') {
+    const services = { ...phone.services };
     renderRouter('packages/mobile/app', {
         initialUrl,
         wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,

@@ -85,6 +85,7 @@ export async function memoryPhone({
         printToFile: async (html) => store(cache, BRIEF_URI, Buffer.from(html)),
         share: async ({ uri, name, mimeType }) => void shared.push({ name, mimeType, text: cached(uri).toString() }),
         DayChooser: ({ onChange, renderField }) => renderField(() => onChange(picks.day)),
+        applyTheme: () => {},
         tick: () => {},
         stayAwake: () => () => {},
     };

@@ -23,6 +23,7 @@ export default function TabLayout(): ReactElement {
                 tabBarActiveTintColor: ink.text,
                 tabBarInactiveTintColor: ink.muted,
                 tabBarAllowFontScaling: false,
+                tabBarLabelPosition: 'below-icon',
                 tabBarLabelStyle: { ...TYPE.tag, fontWeight: 'normal' },
                 tabBarStyle: { height: HEADER_HEIGHT + bottom, backgroundColor: ink.card, borderColor: ink.rule },
             }}

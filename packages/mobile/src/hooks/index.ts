@@ -1,4 +1,5 @@
 export * from './useAction';
+export * from './useAndroidBack';
 export * from './useAsk';
 export * from './useBalls';
 export * from './useIsTablet';

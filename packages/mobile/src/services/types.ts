@@ -1,5 +1,5 @@
 /** Everything that the app asks of the device. An entry point hands in one of each. */
-import type { Day } from '@downlane/shared';
+import type { Day, ThemeChoice } from '@downlane/shared';
 import type { ComponentType, ReactElement } from 'react';
 import type { SqlConnection } from '../db/connection';
 
@@ -63,6 +63,9 @@ export interface Services {
     /** Resolves alike whether or not the bowler went through with it. */
     share(file: { uri: string; name: string; mimeType: string }): Promise<void>;
     DayChooser: ComponentType<DayChooserProps>;
+    /** Themes what the system draws for the app: keyboards, dropdowns and date dialogs. */
+    applyTheme(choice: ThemeChoice): void;
+    /** A light haptic. */
     tick(): void;
     /** Keeps the screen on until the returned function is called. */
     stayAwake(): () => void;

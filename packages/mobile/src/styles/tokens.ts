@@ -8,7 +8,7 @@ export const TOUCH = 44;
 export const HEADER_HEIGHT = 56;
 /** Room under a list for the floating button. */
 export const FAB_CLEARANCE = 88;
-export const MAX_WIDTH = { form: 600, page: 1100 } as const;
+export const MAX_WIDTH = { dialog: 420, form: 600, page: 1100 } as const;
 
 export const FONT = { regular: 'Barlow_400Regular', semibold: 'Barlow_600SemiBold', bold: 'Barlow_700Bold' } as const;
 

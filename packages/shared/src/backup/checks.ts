@@ -13,8 +13,8 @@ export const NOT_A_BACKUP = 'This is not a Downlane export: it has no schema ver
 export function checkVersion(version: unknown): void {
     if (version === BACKUP_VERSION) return;
     if (version === undefined || version === null) throw new BackupRefusal(NOT_A_BACKUP);
-    const found = JSON.stringify(version).slice(0, 20);
-    throw new BackupRefusal(`The file has schema version ${found}, and this Downlane reads version ${BACKUP_VERSION}.`);
+    if (typeof version !== 'number') throw new BackupRefusal('The schema version must be a number.');
+    throw new BackupRefusal(`The file has schema version ${version}, and this Downlane reads version ${BACKUP_VERSION}.`);
 }
 
 export function checkRecord<List extends ListName>(list: List, record: unknown): FileRecord<List> {

@@ -14,18 +14,18 @@ export const WEIGHT_RANGE: Range = { min: 6, max: 16 };
 export const MAX_PHOTOS = 24;
 
 export const BALL_COLORS = {
-    Blue: '#3457d0',
+    Blue: '#3f66e0',
     Red: '#d4432f',
     Green: '#14896b',
-    Purple: '#7d3cb5',
-    Slate: '#5f6b7c',
+    Purple: '#9152cc',
+    Slate: '#6b778a',
     Orange: '#dd7418',
     Pink: '#cf3d8a',
     Teal: '#0e8fa8',
     Olive: '#738a1c',
     Brown: '#96603a',
     Gold: '#b58a00',
-    Wine: '#a02a4a',
+    Wine: '#bc4262',
 } as const;
 
 export interface Ball {

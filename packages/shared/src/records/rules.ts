@@ -1,4 +1,6 @@
 /** Building blocks for the rules of a field. Messages name the field, so they serve a form and an import alike. */
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { sortPins } from '../pins/rack';
 
@@ -72,7 +74,11 @@ export function calendarDay(noun: string): z.ZodType<string, string> {
 }
 
 export function instant(noun: string): z.ZodType<string, string> {
-    return z.iso.datetime({ offset: true, ...wrongKind(noun, 'a date and time') });
+    const kind = 'a date and time with its zone, such as 2027-01-05T19:30:00Z';
+    return z
+        .string(wrongKind(noun, kind))
+        .refine((text) => /^\d{4}-.+:.+(Z|[+-]\d\d:?\d\d)$/.test(text) && isValid(parseISO(text)), `${noun} must be ${kind}`)
+        .transform((text) => parseISO(text).toISOString());
 }
 
 export function pinSet(atLeast: number): z.ZodType<number[], number[]> {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks';
-import { layout, SPACE } from '../../styles';
+import { layout, SPACE, TYPE } from '../../styles';
 import { ballHref } from '../../utils/navigation';
 import { AppText, Card, Tag } from '../common';
 import { BallPortrait } from '../photos';
@@ -24,11 +24,15 @@ export const BallCard = memo(function BallCard({ ball, condition }: ArsenalBall)
             <View style={layout.topRow}>
                 <View style={styles.grit}>
                     <AppText variant="figureLarge">{condition.grit}</AppText>
-                    <AppText variant="caption">{condition.polished ? 'polished' : 'grit'}</AppText>
+                    <AppText variant="caption" style={styles.unit}>
+                        {condition.polished ? 'polished' : 'grit'}
+                    </AppText>
                 </View>
                 <View style={styles.since}>
                     <AppText variant="figureLarge">{condition.gamesSinceResurface}</AppText>
-                    <AppText variant="caption">since resurface</AppText>
+                    <AppText variant="caption" style={styles.unit}>
+                        since resurface
+                    </AppText>
                 </View>
             </View>
             <View style={styles.badge}>
@@ -43,5 +47,6 @@ const styles = StyleSheet.create({
     names: { flexGrow: 1, paddingRight: SPACE.xs },
     grit: { flexGrow: 1, minWidth: 48 },
     since: { flexGrow: 1, flexShrink: 1 },
+    unit: { fontSize: TYPE.tag.fontSize },
     badge: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
 });

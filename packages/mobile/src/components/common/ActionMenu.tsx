@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { useAndroidBack } from '../../hooks';
 import { layout, RADIUS, SPACE } from '../../styles';
 import { AppText } from './AppText';
 import { Dot } from './Dot';
@@ -25,6 +26,7 @@ interface ActionMenuProps {
 
 export function ActionMenu({ entries, children }: ActionMenuProps): ReactElement {
     const [open, setOpen] = useState(false);
+    useAndroidBack(() => setOpen(false), open);
     const anchor = children(() => setOpen(true));
     if (!open) return anchor;
 
@@ -34,7 +36,14 @@ export function ActionMenu({ entries, children }: ActionMenuProps): ReactElement
     };
 
     return (
-        <Menu visible anchor={anchor} anchorPosition="bottom" onDismiss={() => setOpen(false)} contentStyle={styles.menu}>
+        <Menu
+            visible
+            anchor={anchor}
+            anchorPosition="bottom"
+            statusBarHeight={0}
+            onDismiss={() => setOpen(false)}
+            contentStyle={styles.menu}
+        >
             <View role="menu">
                 {entries
                     .filter((entry) => entry !== false)

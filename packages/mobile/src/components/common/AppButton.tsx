@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 import { SPACE, TOUCH, TYPE } from '../../styles';
 import type { GlyphName } from './Glyph';
@@ -16,22 +16,25 @@ interface AppButtonProps {
 
 export function AppButton({ text, onPress, icon, outlined, grow, disabled }: AppButtonProps): ReactElement {
     return (
-        <Button
-            mode={outlined ? 'outlined' : 'contained'}
-            icon={icon}
-            disabled={disabled}
-            onPress={() => onPress()}
-            style={[styles.button, grow && styles.grow]}
-            contentStyle={styles.content}
-            labelStyle={[styles.label, grow && !icon && styles.snug]}
-        >
-            {text}
-        </Button>
+        <View style={grow && styles.grow}>
+            <Button
+                mode={outlined ? 'outlined' : 'contained'}
+                icon={icon}
+                disabled={disabled}
+                onPress={() => onPress()}
+                style={styles.button}
+                contentStyle={styles.content}
+                labelStyle={[styles.label, grow && !icon && styles.snug]}
+            >
+                {text}
+            </Button>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     button: { borderRadius: TOUCH },
+    // Not on the button itself, which on iOS would take the basis as its height.
     grow: { flexGrow: 1, flexBasis: 120 },
     content: { minHeight: TOUCH },
     label: { fontSize: TYPE.body.fontSize },

@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { layout, RADIUS, SPACE, useAppTheme } from '../../styles';
+import { layout, MAX_WIDTH, RADIUS, SPACE, useAppTheme } from '../../styles';
 import { AppText } from './AppText';
 
 interface AppDialogProps {
@@ -14,13 +14,18 @@ interface AppDialogProps {
 
 export function AppDialog({ title, onDismiss, actions, children }: AppDialogProps): ReactElement {
     const { ink } = useAppTheme();
+    // In points: on iOS, Paper would measure a percentage against the dialog's own content.
+    const { width, height } = useWindowDimensions();
+    const size = { width: Math.min(MAX_WIDTH.dialog, width * 0.88), maxHeight: height * 0.8 };
+    useEffect(() => Keyboard.dismiss(), []);
+
     return (
         <Portal>
             <Modal
                 visible
                 dismissable={Boolean(onDismiss)}
                 onDismiss={onDismiss}
-                contentContainerStyle={[styles.dialog, { backgroundColor: ink.raised }]}
+                contentContainerStyle={[styles.dialog, size, { backgroundColor: ink.raised }]}
             >
                 <ScrollView
                     role="alertdialog"
@@ -40,7 +45,7 @@ export function AppDialog({ title, onDismiss, actions, children }: AppDialogProp
 }
 
 const styles = StyleSheet.create({
-    dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '90%', borderRadius: RADIUS.sheet },
+    dialog: { alignSelf: 'center', borderRadius: RADIUS.sheet },
     content: { padding: SPACE.xl },
     actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACE.xl, marginBottom: -SPACE.md },
 });

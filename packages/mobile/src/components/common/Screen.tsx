@@ -15,6 +15,8 @@ interface ScreenProps {
     children: ReactNode;
 }
 
+const SHORT_TITLE = 21;
+
 export function Screen({ title, parent, actions, children }: ScreenProps): ReactElement {
     const { ink } = useAppTheme();
     const { top, left, right } = useSafeAreaInsets();
@@ -24,7 +26,13 @@ export function Screen({ title, parent, actions, children }: ScreenProps): React
             <View style={[sides, { paddingTop: top, backgroundColor: ink.navy }]}>
                 <View style={styles.header}>
                     {parent && <IconAction icon="arrow-left" label="Back" ink="onNavy" onPress={() => goBack(parent)} />}
-                    <AppText role="heading" variant="headline" ink="onNavy" numberOfLines={1} style={styles.title}>
+                    <AppText
+                        role="heading"
+                        variant={title.length > SHORT_TITLE ? 'title' : 'headline'}
+                        ink="onNavy"
+                        numberOfLines={2}
+                        style={styles.title}
+                    >
                         {title}
                     </AppText>
                     {actions}

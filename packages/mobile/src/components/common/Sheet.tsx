@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../hooks';
 import { layout, MAX_WIDTH, RADIUS, SPACE, useAppTheme } from '../../styles';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
@@ -17,6 +18,8 @@ export interface SheetProps {
     children: ReactNode;
 }
 
+/** Leaves sideways swipes to the chips inside. */
+const SLOP: [number, number] = [-10, 10];
 const SLIDE = { duration: 180 };
 
 /** Text fields in a sheet must be the sheet's own kind, for it to rise with the keyboard. */
@@ -28,18 +31,20 @@ export function Sheet({ title, onClose, action, guarded, children }: SheetProps)
     const { top, bottom } = useSafeAreaInsets();
     const margin = Math.max(0, useWindowDimensions().width - MAX_WIDTH.form) / 2;
 
-    useEffect(() => {
-        if (Platform.OS !== 'android') return;
-        const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-            onClose();
-            return true;
-        });
-        return () => listener.remove();
-    }, [onClose]);
+    useAndroidBack(onClose);
+    // A sheet rises only for its own fields, and would open behind a keyboard that is already up.
+    useEffect(() => Keyboard.dismiss(), []);
 
     return (
         <Portal>
-            <View role="dialog" aria-modal aria-label={title} style={styles.overlay}>
+            <View
+                role="dialog"
+                aria-modal
+                accessibilityViewIsModal
+                onAccessibilityEscape={onClose}
+                aria-label={title}
+                style={styles.overlay}
+            >
                 <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[layout.fill, { backgroundColor: ink.backdrop }]} />
                 <BottomSheet
                     accessible={false}
@@ -50,6 +55,8 @@ export function Sheet({ title, onClose, action, guarded, children }: SheetProps)
                     animationConfigs={SLIDE}
                     topInset={top + SPACE.lg}
                     enablePanDownToClose={!guarded}
+                    activeOffsetY={SLOP}
+                    failOffsetX={SLOP}
                     keyboardBlurBehavior="restore"
                     onClose={onClose}
                     containerStyle={{ marginHorizontal: margin }}

@@ -30,6 +30,7 @@ export const OutlinedInput = memo(function OutlinedInput({ kind, ...props }: Inp
 });
 
 const styles = StyleSheet.create({
-    input: { height: FIELD_HEIGHT },
+    // Paper draws the outline two points taller than this.
+    input: { height: FIELD_HEIGHT - 2 },
     outline: { borderRadius: RADIUS.control },
 });

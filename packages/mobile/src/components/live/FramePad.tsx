@@ -92,7 +92,7 @@ export function FramePad({ live, turn }: FramePadProps): ReactElement {
         <>
             <PadHeader
                 title={`${correcting ? 'Correct frame' : 'Frame'} ${turn.frame}`}
-                caption={stillStanding ? 'Tap the pins still standing' : hint}
+                caption={stillStanding ? 'Tap what still stands' : hint}
                 timeline={live.shown}
             >
                 {sparing && (

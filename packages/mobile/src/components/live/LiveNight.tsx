@@ -8,7 +8,7 @@ import { useCloseNightMutation, useDeleteSessionMutation, type LiveView } from '
 import { layout, RADIUS, SPACE, useAppTheme } from '../../styles';
 import { sessionHref } from '../../utils/navigation';
 import { Card, Screen, TextAction } from '../common';
-import { LastVisit, Scoreboard } from '../sessions';
+import { LastVisit, MovesCard, Scoreboard } from '../sessions';
 import { FramePad } from './FramePad';
 import { GameOverPad } from './GameOverPad';
 import { GameTabs } from './GameTabs';
@@ -70,6 +70,7 @@ export function LiveNight({ live }: LiveNightProps): ReactElement {
                             <LastVisit session={live.lastVisit} />
                         </Card>
                     )}
+                    {tablet && <MovesCard session={session} earlier={live.lastVisit} />}
                 </ScrollView>
                 <View
                     style={[

@@ -7,12 +7,12 @@ import { useDeleteSessionMutation, type SessionReport } from '../../state';
 import { layout } from '../../styles';
 import { goBack, liveHref } from '../../utils/navigation';
 import { AppButton, AppText, Card, Columns, Page, RecordActions, Screen } from '../common';
+import { MovesCard } from '../sessions';
 import { BowledBallsCard } from './BowledBallsCard';
 import { BriefButton } from './BriefButton';
 import { ChangesCard } from './ChangesCard';
 import { GamesCard } from './GamesCard';
 import { LeavesCard } from './LeavesCard';
-import { MovesCard } from './MovesCard';
 import { ScoresCard } from './ScoresCard';
 
 interface SessionDetailProps {
@@ -47,7 +47,7 @@ export const SessionDetail = memo(function SessionDetail({ report }: SessionDeta
                     <>
                         <ScoresCard report={report} />
                         <ChangesCard report={report} />
-                        <MovesCard report={report} />
+                        <MovesCard session={session} earlier={report.baseline?.session} />
                     </>
                     <>
                         <GamesCard session={session} />

@@ -1,4 +1,5 @@
 export * from './LastVisit';
+export * from './MovesCard';
 export * from './MoveSheet';
 export * from './recentOccasions';
 export * from './Scoreboard';

@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import { useSettings } from '../../hooks';
+import { useServices, useSettings } from '../../hooks';
 import { NoticeHost } from './NoticeHost';
 import { QuestionHost } from './QuestionHost';
 import { Themed } from './Themed';
@@ -13,10 +13,13 @@ interface AppFrameProps {
 
 /** What every screen sits in. Sheets have a portal host of their own, so that notices and questions show above them. */
 export function AppFrame({ children }: AppFrameProps): ReactElement {
+    const { theme } = useSettings();
+    const { applyTheme } = useServices();
+    useEffect(() => applyTheme(theme), [applyTheme, theme]);
     return (
         <GestureHandlerRootView>
             <KeyboardProvider>
-                <Themed choice={useSettings().theme}>
+                <Themed choice={theme}>
                     <NoticeHost>
                         <QuestionHost>
                             <Portal.Host>{children}</Portal.Host>

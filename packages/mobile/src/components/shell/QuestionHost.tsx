@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { QuestionContext, type Ask, type Question } from '../../hooks';
 import { AppDialog, AppText, TextAction } from '../common';
 
@@ -10,10 +9,7 @@ interface QuestionHostProps {
 export function QuestionHost({ children }: QuestionHostProps): ReactElement {
     const [asked, setAsked] = useState<(Question & { resolve: (proceed: boolean) => void }) | null>(null);
 
-    const ask = useCallback<Ask>((question) => {
-        Keyboard.dismiss();
-        return new Promise((resolve) => setAsked({ ...question, resolve }));
-    }, []);
+    const ask = useCallback<Ask>((question) => new Promise((resolve) => setAsked({ ...question, resolve })), []);
 
     const handleAnswer = (proceed: boolean): void => {
         asked?.resolve(proceed);

@@ -40,11 +40,16 @@ it.each([
     ['with a byte-order mark', `\ufeff${EXAMPLE}`],
     ['with its keys reordered', JSON.stringify(example, reversedKeys)],
     ['with null for absent fields', JSON.stringify(example, withNulls)],
+    ['with its times in another notation', EXAMPLE.replaceAll('T17:00:00.000Z', ' 22:30:00+0530')],
     ['with escaped accents', EXAMPLE.replace('é', '\\u00e9')],
 ])('imports the minimal file %s', async (_, text) => {
     const book = await testNotebook([], { pieceBytes: 7 });
     await book.importText(text);
-    expect((await book.contents()).balls[0]).toMatchObject({ name: 'Night Solid', brandModel: 'Café Noir 2' });
+    expect((await book.contents()).balls[0]).toMatchObject({
+        name: 'Night Solid',
+        brandModel: 'Café Noir 2',
+        createdAt: '2026-08-14T17:00:00.000Z',
+    });
     expect(await book.condition('b1')).toMatchObject({ grit: 1000, gamesSinceResurface: 3, totalGames: 50 });
     expect((await book.service('b1')).status).toBe('due-soon');
 });

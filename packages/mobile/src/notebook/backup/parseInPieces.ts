@@ -35,9 +35,11 @@ export function parseInPieces(): PieceParser {
     let photos: unknown[] = [];
     let depth = 0;
     let started = false;
+    let soundBytes = 0;
     let bytesSinceRecord = 0;
 
-    parser.onToken = ({ token }) => {
+    parser.onToken = ({ token, offset }) => {
+        soundBytes = offset;
         if (!started && token !== TokenType.LEFT_BRACE) throw new BackupRefusal(NOT_A_BACKUP);
         started = true;
         depth += NESTING[token] ?? 0;
@@ -64,7 +66,9 @@ export function parseInPieces(): PieceParser {
                 parser.write(bytes);
             } catch (error) {
                 if (error instanceof BackupRefusal) throw error;
-                throw new BackupRefusal('The file is not valid JSON in UTF-8. It may be damaged, or not a Downlane export.');
+                throw new BackupRefusal(
+                    `The file is not valid JSON in UTF-8 past byte ${soundBytes}. It may be damaged, or not an export.`
+                );
             }
             if (bytesSinceRecord > MAX_VALUE_BYTES) {
                 throw new BackupRefusal(`The file holds a photo or record larger than ${MAX_VALUE_BYTES / 1024 ** 2} MB.`);

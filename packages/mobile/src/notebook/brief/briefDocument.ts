@@ -1,7 +1,7 @@
 import { describeSetting, dotted, formatDay, searchWords, SESSION_TYPE_LABELS, type Session, type Wording } from '@downlane/shared';
 import type { SessionReport } from '../../db/sessions/bowled';
 import { markup } from './markup';
-import { ballsSection, changesSection, leavesSection, movesSection, notesSection, scoresSection } from './sections';
+import { ballsSection, changesSection, laneSection, leavesSection, movesSection, notesSection, scoresSection } from './sections';
 import { STYLESHEET } from './stylesheet';
 
 const MAX_VENUE_IN_NAME = 40;
@@ -32,9 +32,14 @@ export function briefDocument(report: SessionReport, wording: Wording): string {
             </header>
             ${scoresSection(report, wording)}
             <div class="pair">${ballsSection(report, wording)}${changesSection(report, wording)}</div>
-            <div class="flowing">${movesSection(report, wording)}</div>
-            ${leavesSection(report)}
-            <div class="flowing">${notesSection(report)}</div>
+            <div class="beside-lane">
+                ${laneSection(report, wording)}
+                <div>
+                    <div class="flowing">${movesSection(report, wording)}</div>
+                    ${leavesSection(report)}
+                    <div class="flowing">${notesSection(report)}</div>
+                </div>
+            </div>
             <footer>The bowler's own observations. A figure marked ~ takes a typed game as 11 racks.</footer>
         </body>
     </html>`.html;

@@ -71,7 +71,7 @@ export function ballsSection({ balls }: SessionReport, { ballName }: Wording): M
 export function changesSection(report: SessionReport, wording: Wording): Markup | null {
     if (!report.baseline) return null;
     const rows = changesSince(report.baseline, report, wording).map(({ label, note, before, after }) => [
-        [free(label), quiet(note)],
+        [free(label), markup` <span class="quiet">${note}</span>`],
         before,
         markup`<b>${after}</b>`,
     ]);
@@ -79,7 +79,7 @@ export function changesSection(report: SessionReport, wording: Wording): Markup 
     return box(title, rows.length > 0 ? table(['', 'Then', 'Now'], rows) : quiet('Nothing that both sessions recorded differs.'));
 }
 
-export function movesSection({ session, baseline }: SessionReport, { ballName, hand, lengthUnit }: Wording): Markup {
+export function movesSection({ session }: SessionReport, { ballName, hand, lengthUnit }: Wording): Markup {
     if (session.moves.length === 0) return box('Moves', quiet('No moves recorded.'));
     const rows = withCarriedBalls(session.moves).map((move) => [
         formatMoment(move).replaceAll(' ', '\u00a0'),
@@ -90,20 +90,19 @@ export function movesSection({ session, baseline }: SessionReport, { ballName, h
         !isOpening(move) && MOVE_REASON_LABELS[move.reason],
         free(move.result),
     ]);
+    const headings = ['When', 'Ball', 'Feet', 'Target', 'Breakpoint', 'Reason', 'Result'];
+    return box('Moves', [table(headings, rows), quiet(`Boards count from the ${hand} gutter.`)]);
+}
+
+export function laneSection({ session, baseline }: SessionReport, { hand }: Wording): Markup | null {
+    if (session.moves.length === 0) return null;
     const earlierOpening = baseline?.session.moves.find(isOpening);
     const legend = [
         'Curves are sketches.',
         session.moves.length > 1 && 'Bold: last line.',
         earlierOpening && 'Dashed: earlier opening.',
     ];
-    return box(
-        'Moves',
-        markup`<div class="moves">
-            <figure>${laneSvg(session, earlierOpening, hand)}${quiet(legend.filter(Boolean).join(' '))}</figure>
-            <div>${table(['When', 'Ball', 'Feet', 'Target', 'Breakpoint', 'Reason', 'Result'], rows)}
-            ${quiet(`Boards count from the ${hand} gutter.`)}</div>
-        </div>`
-    );
+    return box('Lane', [laneSvg(session, earlierOpening, hand), quiet(legend.filter(Boolean).join(' '))]);
 }
 
 export function leavesSection({ leaves, tally }: SessionReport): Markup | null {

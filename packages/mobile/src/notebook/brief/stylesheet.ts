@@ -14,6 +14,8 @@ export const STYLESHEET = markup`<style>
     .flowing section { break-inside: auto; }
     .pair { display: flex; gap: 7pt; break-inside: avoid; }
     .pair > * { flex: 1; min-width: 0; }
+    .pair > :nth-child(2) { flex: 1.45; }
+    .pair > :nth-child(2) th + th { width: 21%; }
     .brand { float: right; color: #16294a; font-weight: 700; }
     .quiet, footer { color: #444; font-size: 8pt; }
     .free { overflow-wrap: anywhere; white-space: pre-wrap; }
@@ -31,9 +33,9 @@ export const STYLESHEET = markup`<style>
     .sheet > :last-child { flex: 1.4; }
     .split { display: inline-block; width: 9pt; border: 0.5pt solid #111; border-radius: 50%; line-height: 8pt; }
 
-    .moves { display: flex; gap: 10pt; align-items: flex-start; }
-    .moves figure { flex: none; width: 84pt; margin: 0; break-inside: avoid; }
-    .moves > div { flex: 1; min-width: 0; }
-    .leave { display: inline-flex; gap: 4pt; align-items: center; width: 20%; padding: 2pt 0; vertical-align: top; }
+    .beside-lane { display: flex; gap: 7pt; align-items: flex-start; }
+    .beside-lane > section { flex: none; width: 104pt; }
+    .beside-lane > div { flex: 1; min-width: 0; }
+    .leave { display: inline-flex; gap: 4pt; align-items: center; width: 25%; padding: 2pt 0; vertical-align: top; }
     .leave svg { flex: none; width: 27pt; }
 </style>`;

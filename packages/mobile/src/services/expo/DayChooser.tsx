@@ -1,7 +1,7 @@
 import { dayOf, noonOf, today } from '@downlane/shared';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
 import { SPACE } from '../../styles/tokens';
 import type { DayChooserProps } from '../types';
@@ -12,6 +12,7 @@ export function DayChooser({ label, value, onChange, renderField }: DayChooserPr
     const [shown, setShown] = useState<Date | null>(null);
 
     const handleOpen = (): void => {
+        Keyboard.dismiss();
         const date = noonOf(value ?? today());
         if (Platform.OS === 'ios') setShown(date);
         else DateTimePickerAndroid.open({ mode: 'date', value: date, onValueChange: (_, picked) => onChange(dayOf(picked)) });

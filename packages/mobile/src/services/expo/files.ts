@@ -27,8 +27,10 @@ export const files: TransitFiles = {
     async writeInPieces(name, produce) {
         const [partial, whole] = [new File(sharedFolder(), `${name}.part`), new File(sharedFolder(), name)];
         partial.create({ overwrite: true });
+        // Through a handle, which reports a full disk as an error. On iOS, `write` with `append` does not.
+        const handle = partial.open(FileMode.Append);
         try {
-            await produce(async (text) => partial.write(text, { append: true }));
+            await produce(async (text) => handle.writeBytes(new TextEncoder().encode(text))).finally(() => handle.close());
         } catch (error) {
             removeIfPresent(partial);
             throw error;

@@ -1,17 +1,27 @@
-import { describeMove, dotted, formatDayNear, formatLine, formatMoment, isOpening, withCarriedBalls } from '@downlane/shared';
+import {
+    describeMove,
+    dotted,
+    formatDayNear,
+    formatLine,
+    formatMoment,
+    isOpening,
+    withCarriedBalls,
+    type Session,
+} from '@downlane/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBalls, useWording } from '../../hooks';
-import type { SessionReport } from '../../state';
 import { layout, RADIUS, SPACE, useAppTheme } from '../../styles';
 import { AppText, Card, Dot, Tappable } from '../common';
 import { LaneDiagram } from '../drawings';
 
 interface MovesCardProps {
-    report: SessionReport;
+    session: Session;
+    /** Its opening line is drawn dashed. */
+    earlier?: Session | null;
 }
 
-export function MovesCard({ report: { session, baseline } }: MovesCardProps): ReactElement | null {
+export function MovesCard({ session, earlier }: MovesCardProps): ReactElement | null {
     const { ink } = useAppTheme();
     const { tag } = useBalls();
     const wording = useWording();
@@ -24,7 +34,7 @@ export function MovesCard({ report: { session, baseline } }: MovesCardProps): Re
         color: line.ballId ? tag(line.ballId).color : undefined,
         dimmed: lit !== null && lit !== index,
     }));
-    const earlierOpening = baseline?.session.moves.find(isOpening);
+    const earlierOpening = earlier?.moves.find(isOpening);
     return (
         <Card title="Moves">
             <View style={layout.topRow}>
@@ -53,7 +63,7 @@ export function MovesCard({ report: { session, baseline } }: MovesCardProps): Re
             </View>
             <AppText variant="caption">
                 Dots are your feet / target / breakpoint; the curve is a sketch.
-                {baseline && earlierOpening && ` Dashed: the ${formatDayNear(baseline.session.date, session.date)} opening.`}
+                {earlier && earlierOpening && ` Dashed: the ${formatDayNear(earlier.date, session.date)} opening.`}
             </AppText>
         </Card>
     );
