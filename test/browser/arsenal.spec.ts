@@ -2,7 +2,7 @@ import { aPhoto, expect, sampleTest, test } from './support/test';
 
 test('a ball’s counts follow its lineage, through a restart', async ({ bowler }) => {
     const ball = await bowler.addBall('Test Solid');
-    await bowler.addEvent('Add games', { Games: 30, Date: '2020-01-01' });
+    await bowler.saveSheet('Add games', { Games: 30, Date: '2020-01-01' });
     await bowler.startSession([200, 210, 180]);
     await bowler.save();
 
@@ -65,12 +65,12 @@ test('photos are shrunk but never enlarged, outlast a restart, and go with their
 
 test('a checkpoint goes overdue, and a resurface marks it done', async ({ bowler }) => {
     await bowler.addBall('Worn');
-    await bowler.addEvent('Add games', { Games: 50 });
+    await bowler.saveSheet('Add games', { Games: 50 });
     await bowler.tap('Add checkpoint');
     await expect(bowler.field('Games already used')).toHaveValue('50');
     await bowler.save();
     await expect(bowler.card('Service checkpoints')).toContainText('Due soon50 of 60 games');
-    await bowler.addEvent('Add games', { Games: 10 });
+    await bowler.saveSheet('Add games', { Games: 10 });
 
     await bowler.open('/');
     await expect(bowler.control(/Worn/)).toContainText('Overdue');
@@ -79,7 +79,7 @@ test('a checkpoint goes overdue, and a resurface marks it done', async ({ bowler
     await bowler.tap('Undo');
     await expect(bowler.text('60 of 60 games')).toBeVisible();
     await bowler.tap('Worn');
-    await bowler.addEvent('Add surface event', { Type: 'Resurface', Grit: 1000 });
+    await bowler.saveSheet('Add surface event', { Type: 'Resurface', Grit: 1000 });
     await expect(bowler.card('Service checkpoints')).toContainText('OK0 of 60 games');
 });
 

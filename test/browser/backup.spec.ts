@@ -40,7 +40,7 @@ test('a notebook moves from a Chicago evening to a phone in Tokyo, with its phot
 test('a days rule counts calendar days across a clock change', async ({ bowler, page }) => {
     await page.clock.setSystemTime('2027-03-31T00:10:00-05:00');
     await bowler.addBall('Solid');
-    await bowler.addEvent('Add checkpoint', { 'Counted in': 'Days', Every: 30, 'Last done': '2027-03-01' });
+    await bowler.saveSheet('Add checkpoint', { 'Counted in': 'Days', Every: 30, 'Last done': '2027-03-01' });
     await expect(bowler.card('Service checkpoints')).toContainText('Overdue30 of 30 days');
 });
 

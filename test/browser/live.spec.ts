@@ -99,3 +99,41 @@ sampleTest('a saved session is continued with Add game', async ({ bowler }) => {
     await expect(bowler.control('Bowl now')).toBeVisible();
     await expect(bowler.control(/^Resume/)).toBeHidden();
 });
+
+sampleTest('a double tap on Converted is not also a strike', async ({ bowler }) => {
+    await bowler.open('/sessions');
+    await bowler.tap('Bowl now', /^Tuesday Classic/);
+    await bowler.pins(10);
+    await bowler.control('Converted').dblclick();
+    await expect(bowler.control('Frame 1: 9, spare')).toBeVisible();
+    await expect(bowler.control('Frame 2: not bowled')).toBeVisible();
+});
+
+sampleTest(
+    'a move in a game that will be typed is put at its frame, and the ball can be corrected afterwards',
+    async ({ bowler }) => {
+        await bowler.open('/sessions');
+        await bowler.tap('Bowl now', /^Tuesday Classic/);
+        await bowler.pick('Move', '2-and-1 left');
+        await bowler.tap('Pick frame');
+        await bowler.enter({ Frame: 'Frame 6' });
+        await bowler.save('Done');
+        await bowler.saveSheet('Type total', { Score: 200 });
+        await bowler.tap('Next game', ...strikes(12), 'Finish');
+        await expect(bowler.card('Moves')).toContainText(/Start.*frame 6.*2-and-1 left/);
+
+        await bowler.tap('Edit session');
+        for (const ball of ['Jade Hybrid', 'Night Solid']) await bowler.card('Balls').getByRole('checkbox', { name: ball }).click();
+        await bowler.tap('Replace');
+        await bowler.save();
+        await expect(bowler.card('Balls, as bowled').getByRole('button')).toHaveText([/Jade Hybrid3000 grit · 2 games/]);
+    }
+);
+
+sampleTest('a false start can be deleted from the resume bar', async ({ bowler }) => {
+    await bowler.open('/sessions');
+    await bowler.tap('Bowl now', /^Tuesday Classic/, 'Gutter', 'Back');
+    await expect(bowler.text('No scores')).toBeVisible();
+    await bowler.tap('Finish this session', 'Delete');
+    await expect(bowler.text('No scores')).toBeHidden();
+});

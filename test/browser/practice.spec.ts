@@ -16,7 +16,7 @@ test('drills are queued, reordered, done, reopened and deleted', async ({ bowler
     await expect(bowler.text('Title is required')).toBeVisible();
     await bowler.enter({ Focus: 'Typed' });
     await bowler.tap('Close', 'Discard');
-    for (const letter of 'ABC') await bowler.addEvent('Add drill', { Title: `Drill ${letter}` });
+    for (const letter of 'ABC') await bowler.saveSheet('Add drill', { Title: `Drill ${letter}` });
     await expect.poll(order).toBe('ABC');
 
     await bowler.pick('Reorder: Drill C', 'Move up');

@@ -43,6 +43,7 @@ test('a league night is recorded with its moves and leaves', async ({ bowler }) 
     await bowler.save();
     await expect(bowler.figure('198 game 1')).toBeVisible();
     await expect(bowler.card('Moves')).toBeHidden();
+    await expect(bowler.card('Balls, as bowled')).toHaveText('Balls, as bowledDeleted ball');
 });
 
 test('Save scrolls to the field in error, and three fast taps make one session', async ({ bowler }) => {
@@ -79,7 +80,7 @@ test('two league nights with a sanding between show what changed', async ({ bowl
     await bowler.save('Done');
     await bowler.save();
     await bowler.open(ball);
-    await bowler.addEvent('Add surface event', { Grit: 1000, Date: '2027-01-04' });
+    await bowler.saveSheet('Add surface event', { Grit: 1000, Date: '2027-01-04' });
 
     await bowler.startSession([210, 198, 234], { Venue: '', Date: '2027-01-05' });
     await bowler.tap('Maple Lanes · Classic');

@@ -26,7 +26,7 @@ export function restart(phone, url?) {
 }
 
 export async function tap(name, role = 'button') {
-    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1), { nativeEvent: {} });
     await settle();
 }
 

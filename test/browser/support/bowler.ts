@@ -97,7 +97,7 @@ export class Bowler {
         return this.page.url();
     }
 
-    async addEvent(button: string, fields = {}): Promise<void> {
+    async saveSheet(button: string, fields = {}): Promise<void> {
         await this.tap(button);
         await this.enter(fields);
         await this.save();

@@ -8,6 +8,8 @@ export interface Draft {
     fields: { id: string } | null;
 }
 
+const RECORD_ID = sql`fields ->> 'id'`;
+
 export async function readDraft(db: Db, form: string): Promise<Draft> {
     const row = await db.selectFrom('draft').select('fields').where('form', '=', form).executeTakeFirst();
     return { form, fields: row ? JSON.parse(row.fields) : null };
@@ -24,8 +26,11 @@ export async function saveDraft(db: Db, { form, fields }: Draft): Promise<void> 
 
 /** Once a record is saved or deleted, a draft of it could only bring back something older. */
 export async function dropDraftsOf(db: Db, recordId: string): Promise<void> {
-    await db
-        .deleteFrom('draft')
-        .where(sql`fields ->> 'id'`, '=', recordId)
-        .execute();
+    await db.deleteFrom('draft').where(RECORD_ID, '=', recordId).execute();
+}
+
+/** For when only these fields of a record were saved. The editor then takes them from the record. */
+export async function dropDraftFields(db: Db, recordId: string, names: string[]): Promise<void> {
+    const fields = sql<string>`json_remove(fields, ${sql.join(names.map((name) => `$.${name}`))})`;
+    await db.updateTable('draft').set({ fields }).where(RECORD_ID, '=', recordId).execute();
 }

@@ -2,7 +2,7 @@
 import { chunk, type Session, type SurfaceEvent } from '@downlane/shared';
 import { sql } from 'kysely';
 import { readRows } from './bulk';
-import { EVENT_COLUMNS } from './lineage/events';
+import { EVENT_COLUMNS, IS_SHOWN } from './lineage/events';
 import { newestFirst, readSessions } from './sessions/read';
 import type { Db } from './tables';
 
@@ -25,7 +25,13 @@ export async function sessionPages(db: Db): Promise<Page<Session>[]> {
 export function readEvents(db: Db, ballId: string): Promise<SurfaceEvent[]> {
     return readRows(
         db,
-        db.selectFrom('event').select(EVENT_COLUMNS).where('ballId', '=', ballId).orderBy('date').orderBy('position')
+        db
+            .selectFrom('event')
+            .select(EVENT_COLUMNS)
+            .where('ballId', '=', ballId)
+            .where(IS_SHOWN)
+            .orderBy('date')
+            .orderBy('position')
     );
 }
 

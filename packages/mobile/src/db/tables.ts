@@ -46,7 +46,7 @@ export interface Tables {
     ballUse: Stored<BallUse, OfSession & { game: number; listed: Flag }>;
     lineUse: LineUse & OfSession & { position: number };
 
-    liveCursor: { sessionId: string; cursor: Json };
+    liveCursor: { sessionId: string; cursor: Json | null };
     draft: { form: string; fields: Json };
 }
 

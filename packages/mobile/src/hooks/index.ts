@@ -2,6 +2,7 @@ export * from './useAction';
 export * from './useAndroidBack';
 export * from './useAsk';
 export * from './useBalls';
+export * from './useFinishNight';
 export * from './useIsTablet';
 export * from './useLoaded';
 export * from './useMeasured';

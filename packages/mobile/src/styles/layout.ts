@@ -5,6 +5,7 @@ import { MAX_WIDTH, SPACE } from './tokens';
 export const layout = StyleSheet.create({
     fill: { flex: 1 },
     shrink: { flexShrink: 1 },
+    dimmed: { opacity: 0.45 },
     center: { alignItems: 'center', justifyContent: 'center' },
     centerText: { textAlign: 'center' },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

@@ -1,7 +1,7 @@
 import { distinctBy } from '../basics/collections';
 import { BOARD_RANGE, MAX_GAMES, type Move, type Session } from '../records/session';
 import { frameInPlay, FRAMES_PER_GAME } from '../scoring/frames';
-import { byFrame, gameAt } from '../sessions/games';
+import { byFrame, gameAt, isPinByPin, lastBowledGame } from '../sessions/games';
 import { isOpening, shiftBetween, withCarriedBalls, type Shift } from '../sessions/lines';
 import { currentGame, withCursor, withSession, type Night } from './night';
 
@@ -16,13 +16,18 @@ const USUAL_SHIFTS: Shift[] = [
 ];
 const SHIFTS_OFFERED = 6;
 
-/** The frame of the next first ball, which is when a move made now takes effect. */
+/** The frame of the next first ball, which is when a move made now takes effect. A game with no pins is as far as its moves. */
 export function nextMoment(night: Night): Moment {
-    const { game, pending, correcting } = night.cursor;
-    const { frames, score } = currentGame(night);
-    const frame = score === null ? frameInPlay(frames) : null;
-    if (frame === null) return game < MAX_GAMES ? { game: game + 1, frame: 1 } : { game, frame: FRAMES_PER_GAME };
-    return { game, frame: pending && !correcting ? Math.min(frame + 1, FRAMES_PER_GAME) : frame };
+    const { session, cursor } = night;
+    const game = currentGame(night).score === null ? cursor.game : lastBowledGame(session);
+    const { frames, score } = gameAt(session, game);
+    if (score === null && frames.length === 0 && !cursor.pending)
+        return { game, frame: session.moves.findLast((move) => move.game === game)?.frame ?? 1 };
+
+    const inPlay = score === null ? frameInPlay(frames) : null;
+    const frame = (inPlay ?? Infinity) + (cursor.pending && !cursor.correcting ? 1 : 0);
+    if (frame <= FRAMES_PER_GAME) return { game, frame };
+    return game < MAX_GAMES ? { game: game + 1, frame: 1 } : { game, frame: FRAMES_PER_GAME };
 }
 
 export function currentLine(night: Night): Move | undefined {
@@ -31,17 +36,24 @@ export function currentLine(night: Night): Move | undefined {
 }
 
 /** Whether no ball has yet been thrown on a move's line. */
-export function isUnthrown(session: Session, { game, frame }: Moment): boolean {
+function isUnthrown(session: Session, { game, frame }: Moment): boolean {
     const { frames, score } = gameAt(session, game);
     return score === null && frames.length < frame;
 }
 
+/** Without its last move, if that was made for a ball that has not come. */
+export function withoutUnthrownMove(session: Session): Session {
+    const move = session.moves.at(-1);
+    const awaitsBall =
+        move && !isOpening(move) && move.result === null && (move.frame === 1 || isPinByPin(gameAt(session, move.game)));
+    return awaitsBall && isUnthrown(session, move) ? { ...session, moves: session.moves.slice(0, -1) } : session;
+}
+
 /** Changes made before one shot are one move. If they end where they began, they are none. */
-export function enterMove(night: Night, entry: Omit<Move, keyof Moment>): Night {
+export function enterMove(night: Night, move: Move): Night {
     const { session } = night;
-    const move = { ...entry, ...nextMoment(night) };
     const kept = session.moves.filter((other) => byFrame(other, move) !== 0 || !isUnthrown(session, other));
-    const before = currentLine(withSession(night, { moves: kept }));
+    const before = withCarriedBalls(kept).findLast((other) => byFrame(other, move) <= 0);
     const fields = ['ballId', 'feetBoard', 'targetBoard', 'targetDistance', 'breakpointBoard'] as const;
     const stayed = move.result === null && fields.every((field) => before?.[field] === move[field]);
     return withCursor(withSession(night, { moves: stayed ? kept : [...kept, move] }), { ballId: move.ballId });

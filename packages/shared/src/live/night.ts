@@ -1,10 +1,10 @@
 /** A session being bowled, and where the bowler stands in it. */
-import { countTo } from '../basics/collections';
+import { countTo, distinct } from '../basics/collections';
 import type { Day } from '../basics/days';
 import { MAX_GAMES, type Game, type Move, type Session } from '../records/session';
 import { frameInPlay, nextTurn, type Shot, type Turn } from '../scoring/frames';
 import { ballToStartWith, listedBalls } from '../sessions/ballUse';
-import { gameAt, isPinByPin, settleSession } from '../sessions/games';
+import { gameAt, isBowled, settleSession } from '../sessions/games';
 import { isOpening } from '../sessions/lines';
 
 export interface Cursor {
@@ -76,21 +76,21 @@ export function withCursor(night: Night, change: Partial<Cursor>): Night {
     return { session: night.session, cursor: { ...night.cursor, ...change } };
 }
 
-/** The session's balls become those that were thrown, unless a typed game still takes its own from that list. */
-function withThrownBalls(session: Session): Session {
-    const bowled = countTo(session.games.length).filter((number) => isBowled(gameAt(session, number)));
-    const listInUse = session.games.some((game) => game.score !== null && game.ballIds === null && !isPinByPin(game));
-    return listInUse || bowled.length === 0
-        ? session
-        : { ...session, ballIds: bowled.flatMap((number) => listedBalls(session, number)) };
-}
-
-function isBowled(game: Game): boolean {
-    return game.score !== null || isPinByPin(game);
-}
-
+/** The session's balls become those that were thrown. A finished game that the change does not touch keeps its own. */
 export function withSession(night: Night, change: Partial<Session>): Night {
-    return { session: settleSession(withThrownBalls({ ...night.session, ...change })), cursor: night.cursor };
+    const before = night.session;
+    const changed = { ...before, ...change };
+    const lists = changed.games.map((game, index) => {
+        const untouched = game.score !== null && game === before.games[index];
+        return isBowled(game) ? listedBalls(untouched ? before : changed, index + 1).sort() : null;
+    });
+
+    const after = lists.some(Boolean) ? { ...changed, ballIds: distinct(lists.flat()) } : changed;
+    const games = after.games.map((game, index) => {
+        const ballIds = lists[index];
+        return ballIds && String(ballIds) !== String(listedBalls(after, index + 1).sort()) ? { ...game, ballIds } : game;
+    });
+    return { session: settleSession({ ...after, games }), cursor: night.cursor };
 }
 
 export function withGame(night: Night, change: Partial<Game>): Night {

@@ -2,7 +2,7 @@ import { distinct } from '../basics/collections';
 import { leaveName } from '../pins/leaves';
 import { FULL_RACK, sortPins, type Pins } from '../pins/rack';
 import type { Game } from '../records/session';
-import type { Frame, Shot } from '../scoring/frames';
+import { deliveriesIn, type Frame, type Shot } from '../scoring/frames';
 import { scoreSheet, withShot } from '../scoring/sheet';
 import { listedBalls } from '../sessions/ballUse';
 import { isPinByPin, leavesOf, seriesOf } from '../sessions/games';
@@ -34,14 +34,27 @@ export function pendingLeave(night: Night): Pins {
 
 export interface SpareHabit {
     leave: string;
-    ballId: string;
+    /** Null where the bowler stayed with the strike ball. */
+    ballId: string | null;
 }
 
-/** The ball last thrown at the pending leave, tonight or before, and otherwise the one in hand. */
-export function spareBallFor(night: Night, habits: readonly SpareHabit[]): string | null {
+function habitsIn({ frames }: Game): SpareHabit[] {
+    const deliveries = deliveriesIn(frames);
+    return deliveries.flatMap(({ turn, shot: { ballId } }, index) =>
+        turn.freshRack
+            ? []
+            : [{ leave: leaveName(turn.standing), ballId: ballId === deliveries[index - 1]?.shot.ballId ? null : ballId }]
+    );
+}
+
+/**
+ * The ball last thrown at the pending leave, tonight or before. If that was simply the strike ball of the day,
+ * it is the present one, so that a ball left in the bag gains no games.
+ */
+export function spareBallFor(night: Night, earlier: readonly SpareHabit[]): string | null {
     const name = leaveName(pendingLeave(night));
-    const tonight = leavesOf(night.session).findLast(({ pins, ballId }) => ballId !== null && leaveName(pins) === name);
-    return (tonight ?? habits.find(({ leave }) => leave === name) ?? night.cursor).ballId;
+    const habit = [...earlier, ...night.session.games.flatMap(habitsIn)].findLast(({ leave }) => leave === name);
+    return habit?.ballId ?? firstBall(night).ballId;
 }
 
 /** The frames as the sheet shows them, with a first ball that still awaits its result. */

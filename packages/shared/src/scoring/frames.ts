@@ -52,6 +52,10 @@ export function deliveriesOf(frame: Frame, frameNumber: number): Delivery[] {
     });
 }
 
+export function deliveriesIn(frames: readonly Frame[]): Delivery[] {
+    return frames.flatMap((frame, index) => deliveriesOf(frame, index + 1));
+}
+
 /** The frame that the next ball belongs to, or null when the game is over. */
 export function frameInPlay(frames: readonly Frame[]): number | null {
     const last = frames.at(-1);

@@ -1,7 +1,7 @@
 /** Which ball gets which game. */
 import { countTo, distinct } from '../basics/collections';
 import type { Game, Session } from '../records/session';
-import { deliveriesOf, type Frame } from '../scoring/frames';
+import { deliveriesIn, type Frame } from '../scoring/frames';
 import { gameAt, leavesOf } from './games';
 import { isOpening, linesInGame } from './lines';
 
@@ -24,7 +24,7 @@ export interface LineUse {
 type Listing = Pick<Session, 'ballIds' | 'moves'> & { games: Pick<Game, 'ballIds' | 'frames'>[] };
 
 function firstBallsOf(frames: Frame[]): string[] {
-    const deliveries = frames.flatMap((frame, index) => deliveriesOf(frame, index + 1));
+    const deliveries = deliveriesIn(frames);
     return distinct(deliveries.filter(({ turn }) => turn.freshRack).map(({ shot }) => shot.ballId));
 }
 
@@ -40,6 +40,11 @@ function ballsByDefault({ games, moves, ballIds }: Listing, number: number): str
 export function listedBalls(session: Listing, number: number): string[] {
     const chosen = session.games[number - 1]?.ballIds ?? ballsByDefault(session, number);
     return distinct([...chosen, ...session.moves.filter(({ game }) => game === number).map(({ ballId }) => ballId)]);
+}
+
+/** Whether a move or a first ball names it. It is then listed whatever the session's own list says. */
+export function isBallOnRecord({ moves, games }: Listing, ballId: string): boolean {
+    return moves.some((move) => move.ballId === ballId) || games.some(({ frames }) => firstBallsOf(frames).includes(ballId));
 }
 
 /** For a new session: the only ball, or else the last one used. `recent` is newest first. */

@@ -6,6 +6,15 @@ export function isPinByPin(game: Pick<Game, 'frames'>): boolean {
     return game.frames.length > 0;
 }
 
+export function isBowled(game: Game): boolean {
+    return game.score !== null || isPinByPin(game);
+}
+
+/** 0 when there is none. */
+export function lastBowledGame({ games }: Session): number {
+    return games.findLastIndex(isBowled) + 1;
+}
+
 /** Games are numbered from 1. One that has not been reached is empty. */
 export function gameAt({ games }: Pick<Session, 'games'>, number: number): Game {
     return games[number - 1] ?? EMPTY_GAME;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TOUCH } from '../../styles';
+import { layout, TOUCH } from '../../styles';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
     onPress: () => void;
@@ -14,12 +14,11 @@ export function Tappable({ style, onPress, ...props }: TappableProps): ReactElem
             role="button"
             {...props}
             onPress={() => onPress()}
-            style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
+            style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && layout.dimmed]}
         />
     );
 }
 
 const styles = StyleSheet.create({
     target: { minHeight: TOUCH },
-    dimmed: { opacity: 0.45 },
 });

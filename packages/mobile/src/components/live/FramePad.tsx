@@ -13,12 +13,10 @@ import {
     type Turn,
 } from '@downlane/shared';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { LiveView } from '../../state';
-import { layout } from '../../styles';
 import { TextAction } from '../common';
 import { BallMenu } from './BallMenu';
-import { PadButton } from './PadButton';
+import { PadButtons, type PadButton } from './PadButtons';
 import { PadDeck } from './PadDeck';
 import { PadHeader } from './PadHeader';
 import { TotalAction } from './TotalAction';
@@ -57,33 +55,21 @@ export function FramePad({ live, turn }: FramePadProps): ReactElement {
             ? setChoices((chosen) => chosen && { ...chosen, stillStanding: change(chosen.stillStanding ?? []) })
             : enter((now) => leavePins(now, change(firstBall(now).standing)));
 
-    const buttons = (): ReactElement => {
+    const buttons = (): PadButton[] => {
+        const strike = left.length === 0;
         if (!sparing)
-            return <PadButton primary text={left.length === 0 ? 'Strike' : 'Done'} onPress={() => enter(enterFirstBall)} />;
+            return [{ text: strike ? 'Strike' : 'Done', primary: true, wary: strike, onPress: () => enter(enterFirstBall) }];
         if (stillStanding) {
-            return (
-                <>
-                    <PadButton text="Cancel" onPress={() => setChoices({ ...spare, stillStanding: undefined })} />
-                    <PadButton
-                        primary
-                        text="Done"
-                        disabled={stillStanding.length === 0}
-                        onPress={() => handleSpare(stillStanding)}
-                    />
-                </>
-            );
+            return [
+                { text: 'Cancel', onPress: () => setChoices({ ...spare, stillStanding: undefined }) },
+                { text: 'Done', primary: true, disabled: stillStanding.length === 0, onPress: () => handleSpare(stillStanding) },
+            ];
         }
-        return (
-            <>
-                <PadButton text="Missed" onPress={() => handleSpare(FULL_RACK)} />
-                <PadButton
-                    text="Some fell"
-                    disabled={leave.length === 1}
-                    onPress={() => setChoices({ ...spare, stillStanding: [] })}
-                />
-                <PadButton primary text="Converted" onPress={() => handleSpare([])} />
-            </>
-        );
+        return [
+            { text: 'Missed', onPress: () => handleSpare(FULL_RACK) },
+            { text: 'Some fell', disabled: leave.length === 1, onPress: () => setChoices({ ...spare, stillStanding: [] }) },
+            { text: 'Converted', primary: true, onPress: () => handleSpare([]) },
+        ];
     };
 
     const pins = sparing ? leave : left;
@@ -111,7 +97,7 @@ export function FramePad({ live, turn }: FramePadProps): ReactElement {
                 onChange={handlePins}
                 onZero={!sparing && left.length > 0 ? undefined : handleZero}
             />
-            <View style={layout.row}>{buttons()}</View>
+            <PadButtons buttons={buttons()} />
         </>
     );
 }

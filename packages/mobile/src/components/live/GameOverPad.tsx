@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LiveView } from '../../state';
 import { layout } from '../../styles';
 import { Figure } from '../common';
-import { PadButton } from './PadButton';
+import { PadButtons } from './PadButtons';
 import { PadHeader } from './PadHeader';
 import { TotalAction } from './TotalAction';
 import { useEntries } from './useEntries';
@@ -28,20 +28,23 @@ export function GameOverPad({ timeline }: GameOverPadProps): ReactElement {
             >
                 {!isPinByPin(game) && <TotalAction night={night} />}
             </PadHeader>
-            <View style={[layout.row, styles.figures]}>
+            {/* Away from where Strike was and will be, so that a double tap on either does not press the other. */}
+            <View style={styles.next}>
+                {number < MAX_GAMES && (
+                    <PadButtons
+                        buttons={[{ text: 'Next game', primary: true, onPress: () => enter((now) => turnToGame(now, number + 1)) }]}
+                    />
+                )}
+            </View>
+            <View style={layout.row}>
                 <Figure value={game.score ?? NO_FIGURE} caption="score" />
                 <Figure value={game.strikes ?? NO_FIGURE} caption="strikes" />
                 <Figure value={seriesOf(night.session.games)} caption="series" />
-            </View>
-            <View style={layout.row}>
-                {number < MAX_GAMES && (
-                    <PadButton primary text="Next game" onPress={() => enter((now) => turnToGame(now, number + 1))} />
-                )}
             </View>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    figures: { flex: 1, maxHeight: 360 },
+    next: { flex: 1, maxHeight: 360, justifyContent: 'center' },
 });

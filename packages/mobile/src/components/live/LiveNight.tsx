@@ -1,10 +1,10 @@
-import { correctFrame, currentTurn, framesOnSheet, isUntouched } from '@downlane/shared';
+import { correctFrame, currentTurn, framesOnSheet } from '@downlane/shared';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAction, useAsk, useIsTablet, useServices } from '../../hooks';
-import { useCloseNightMutation, useDeleteSessionMutation, type LiveView } from '../../state';
+import { useAction, useFinishNight, useIsTablet, useServices } from '../../hooks';
+import type { LiveView } from '../../state';
 import { layout, RADIUS, SPACE, useAppTheme } from '../../styles';
 import { sessionHref } from '../../utils/navigation';
 import { Card, Screen, TextAction } from '../common';
@@ -24,10 +24,8 @@ export function LiveNight({ live }: LiveNightProps): ReactElement {
     const { bottom } = useSafeAreaInsets();
     const { stayAwake } = useServices();
     const { enter } = useEntries();
-    const ask = useAsk();
     const tablet = useIsTablet();
-    const [closeNight] = useCloseNightMutation();
-    const [deleteSession] = useDeleteSessionMutation();
+    const finishNight = useFinishNight();
     useEffect(stayAwake, [stayAwake]);
 
     const { night } = live.shown;
@@ -35,15 +33,7 @@ export function LiveNight({ live }: LiveNightProps): ReactElement {
     const turn = currentTurn(night);
 
     const handleFinish = useAction(async () => {
-        const question = {
-            title: 'Nothing was bowled',
-            message: 'Delete this empty session?',
-            proceed: 'Delete',
-            cancel: 'Keep it',
-        };
-        const discard = isUntouched(session) && (await ask(question));
-        await (discard ? deleteSession : closeNight)(session.id).unwrap();
-        router.dismissTo(discard ? '/sessions' : sessionHref(session.id));
+        router.dismissTo((await finishNight(session)) ? sessionHref(session.id) : '/sessions');
     });
 
     return (

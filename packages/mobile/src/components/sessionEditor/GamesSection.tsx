@@ -1,4 +1,4 @@
-import { EMPTY_GAME, gameFormValues, isPinByPin, MAX_GAMES, plural, withoutGame } from '@downlane/shared';
+import { EMPTY_GAME, gameFormValues, isPinByPin, listedBalls, MAX_GAMES, plural, withoutGame } from '@downlane/shared';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -13,14 +13,15 @@ import type { SectionProps } from './sessionFields';
 /** Starts as a row of scores, and unfolds into every field of every game. */
 export function GamesSection({ form }: SectionProps): ReactElement {
     const ask = useAsk();
-    const { fields, append, remove } = useFieldArray({ control: form.control, name: 'games' });
+    const { fields, append, replace } = useFieldArray({ control: form.control, name: 'games' });
     const [unfolded, setUnfolded] = useState(() =>
         fields.some((game) => game.strikes || game.lanePair || game.ballIds || isPinByPin(game))
     );
 
     const handleRemove = useAction(async (index: number) => {
         const number = index + 1;
-        const { games, moves, leaves } = form.getValues();
+        const before = form.getValues();
+        const { games, moves, leaves } = before;
         const kept = { moves: withoutGame(moves, number), leaves: withoutGame(leaves, number) };
         const losses = [
             games[index]?.frames.length ? 'its pins' : games[index]?.score && 'its score',
@@ -29,7 +30,12 @@ export function GamesSection({ form }: SectionProps): ReactElement {
         ].filter(Boolean);
         const message = `It takes ${losses.join(', ')} with it. Later games are renumbered.`;
         if (losses.length > 0 && !(await ask({ title: `Remove game ${number}?`, message, proceed: 'Remove' }))) return;
-        remove(index);
+
+        // The moves that go may have decided the other games' balls, which stay as they were.
+        const settled = games.map((game, at) =>
+            kept.moves.length < moves.length ? { ...game, ballIds: listedBalls(before, at + 1) } : game
+        );
+        replace(settled.toSpliced(index, 1));
         fill(form, kept);
     });
 

@@ -16,15 +16,16 @@ import { ballOptions, FieldRow, FormSheet, numberOptions, SelectField, StepperFi
 
 interface MoveSheetProps {
     move: Move;
-    /** How many games there are to choose from. Without it, the move's game and frame are settled already. */
+    /** How many games there are to choose from. Without it, the move's game is settled already. */
     games?: number;
+    asksFrame?: boolean;
     onSave: (move: Move) => unknown;
     onClose: () => void;
 }
 
 const USUAL_BREAKPOINT = 8;
 
-export function MoveSheet({ move, games, onSave, onClose }: MoveSheetProps): ReactElement {
+export function MoveSheet({ move, games, asksFrame = true, onSave, onClose }: MoveSheetProps): ReactElement {
     const { lengthUnit } = useSettings();
     const { offer } = useBalls();
     const form = useRuledForm(moveForm(lengthUnit), moveFormValues(move, lengthUnit));
@@ -40,14 +41,16 @@ export function MoveSheet({ move, games, onSave, onClose }: MoveSheetProps): Rea
             onSave={onSave}
             onClose={onClose}
         >
-            {games !== undefined && (
+            {asksFrame && (
                 <FieldRow>
-                    <SelectField
-                        control={control}
-                        name="game"
-                        label="Game"
-                        options={numberOptions('Game', countTo(Math.max(games, move.game)))}
-                    />
+                    {games !== undefined && (
+                        <SelectField
+                            control={control}
+                            name="game"
+                            label="Game"
+                            options={numberOptions('Game', countTo(Math.max(games, move.game)))}
+                        />
+                    )}
                     <SelectField
                         control={control}
                         name="frame"

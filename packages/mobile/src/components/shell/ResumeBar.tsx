@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAction, useWhileFocused } from '../../hooks';
-import { useCloseNightMutation, useOpenNightQuery } from '../../state';
+import { useAction, useFinishNight, useWhileFocused } from '../../hooks';
+import { useOpenNightQuery } from '../../state';
 import { layout, SPACE, useAppTheme } from '../../styles';
 import { liveHref } from '../../utils/navigation';
 import { AppText, Glyph, IconAction, Tappable } from '../common';
@@ -11,8 +11,7 @@ import { AppText, Glyph, IconAction, Tappable } from '../common';
 export function ResumeBar(): ReactElement | null {
     const { ink } = useAppTheme();
     const { data: night } = useOpenNightQuery(undefined, useWhileFocused());
-    const [closeNight] = useCloseNightMutation();
-    const handleFinish = useAction((id: string) => closeNight(id).unwrap());
+    const handleFinish = useAction(useFinishNight());
     if (!night) return null;
     return (
         <View style={[layout.row, { backgroundColor: ink.accent }]}>
@@ -22,7 +21,7 @@ export function ResumeBar(): ReactElement | null {
                     Resume {night.league ?? night.venue}
                 </AppText>
             </Tappable>
-            <IconAction icon="close" label="Finish this session" ink="onAccent" onPress={() => handleFinish(night.id)} />
+            <IconAction icon="close" label="Finish this session" ink="onAccent" onPress={() => handleFinish(night)} />
         </View>
     );
 }

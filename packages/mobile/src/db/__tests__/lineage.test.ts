@@ -63,6 +63,15 @@ describe('a session’s event', () => {
         expect(await counts()).toEqual([500, 0, 33]);
     });
 
+    it('keeps its place, unseen, while its score is blank', async () => {
+        const session = await book.bowl(NIGHT);
+        await book.log('A', TODAY, 'sand', { grit: 500 });
+        await book.bowl({ ...session, games: [] });
+        expect((await readHistory(book.db, 'A')).lineage).toMatchObject([{ type: 'sand' }]);
+        await book.bowl(session);
+        expect(await counts()).toEqual([500, 0, 3]);
+    });
+
     it('follows the session’s date, and goes with it', async () => {
         const session = await book.bowl(NIGHT);
         await book.log('A', '2027-03-11', 'sand', { grit: 500 });

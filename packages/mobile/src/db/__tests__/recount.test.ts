@@ -34,11 +34,11 @@ function replay(edits) {
         if (kind === 'session') sessions.set(edit.id, { ...edit, date });
         if (kind === 'deleteSession') sessions.delete(edit.id);
         for (const id of kind.endsWith('ession') ? BALLS : []) {
-            const games = kind === 'session' ? plainWear(edit, id) : 0;
+            const games = kind === 'session' ? plainWear(edit, id) : null;
             const kept = lists[id].find((item) => item.id === edit.id);
-            if (games === 0) remove(id, edit.id);
+            if (games === null) remove(id, edit.id);
             else if (kept) Object.assign(kept, { date, games });
-            else lists[id].push({ id: edit.id, date, games });
+            else if (games > 0) lists[id].push({ id: edit.id, date, games });
         }
     }
     return { sessions: [...sessions.values()], lists };

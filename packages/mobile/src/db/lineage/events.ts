@@ -15,6 +15,9 @@ export const EVENT_COLUMNS = [
     'event.sessionId',
 ] as const;
 
+/** A session's event stays with no games while a score is blank, as during a correction, only to hold its place. */
+export const IS_SHOWN = sql<boolean>`event.games is not 0`;
+
 export interface EventEntry {
     event: SurfaceEvent;
     /** A new event goes last in its day, unless it is to come before that day's games. */
@@ -36,7 +39,7 @@ async function relocate(db: Db, { id, ballId }: SurfaceEvent, place: Place): Pro
 
 async function choosePosition(db: Db, { event, beforeGames }: EventEntry): Promise<number> {
     const sameDay = db.selectFrom('event').select('position').where('ballId', '=', event.ballId).where('date', '=', event.date);
-    const firstGames = beforeGames && (await sameDay.where('games', 'is not', null).orderBy('position').executeTakeFirst());
+    const firstGames = beforeGames && (await sameDay.where('games', '>', 0).orderBy('position').executeTakeFirst());
     if (firstGames) return vacate(db, event.ballId, firstGames.position);
 
     const saved = await sameDay.where('id', '=', event.id).executeTakeFirst();
@@ -68,6 +71,7 @@ export async function nudgeEvent(db: Db, { id, to }: EventNudge): Promise<void> 
         .select('position')
         .where('ballId', '=', event.ballId)
         .where('date', '=', event.date)
+        .where(IS_SHOWN)
         .where('position', to === 'earlier' ? '<' : '>', event.position)
         .orderBy('position', to === 'earlier' ? 'desc' : 'asc')
         .executeTakeFirst();

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { readAll } from '../bulk';
 import type { Db } from '../tables';
 import { readConditions, type BallCondition } from './conditions';
-import { EVENT_COLUMNS } from './events';
+import { EVENT_COLUMNS, IS_SHOWN } from './events';
 
 export interface LineageEntry extends PlacedEvent {
     /** Of the session that generated the event. */
@@ -28,6 +28,7 @@ export async function readHistory(db: Db, ballId: string): Promise<BallHistory |
             .leftJoin('session', 'session.id', 'event.sessionId')
             .select([...EVENT_COLUMNS, 'position', 'venue', 'league'])
             .where('event.ballId', '=', ballId)
+            .where(IS_SHOWN)
             .orderBy('event.date')
             .orderBy('position'),
         games: db

@@ -55,3 +55,12 @@ export async function mergeCheckpoints(db: Db, checkpoints: ArrivingCheckpoint[]
     }));
     await insertRows(db, 'checkpoint', rows);
 }
+
+/** A service that is here, and is the same one in the file, stays after an event that has come back ahead of it. */
+export async function keepServicesAfter(db: Db, arrived: SurfaceEvent[], checkpoints: ArrivingCheckpoint[]): Promise<void> {
+    for (const { id, lastDoneAt, afterEventId } of checkpoints) {
+        if (!arrived.some((event) => event.id === afterEventId)) continue;
+        const position = sql<number>`max(position, (select position from event where event.id = ${afterEventId}))`;
+        await db.updateTable('checkpoint').set({ position }).where('id', '=', id).where('lastDoneAt', '=', lastDoneAt).execute();
+    }
+}

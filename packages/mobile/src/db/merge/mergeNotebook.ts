@@ -11,12 +11,12 @@ import { newId } from '../../utils/newId';
 import { ballRow } from '../balls';
 import { anyOf, insertRows, readRows } from '../bulk';
 import { drillRow, nextOrder } from '../drills';
-import { readSessions } from '../sessions/read';
+import { newestFirst, readSessions } from '../sessions/read';
 import { insertParts, nextSerial, sessionRow } from '../sessions/rows';
 import { syncWear } from '../sessions/write';
 import { saveSettings } from '../settings';
 import type { Db } from '../tables';
-import { mergeCheckpoints, mergeEvents } from './mergeLineage';
+import { keepServicesAfter, mergeCheckpoints, mergeEvents } from './mergeLineage';
 
 export type Additions = Omit<NotebookContents, 'settings'>;
 
@@ -53,11 +53,17 @@ async function addSessions(db: Db, sessions: Session[], onProgress: (share: numb
     }
 }
 
-/** Sessions here that read "Deleted ball" for one of these. They may have changed since the file was made. */
-async function sessionsNaming(db: Db, ballIds: string[]): Promise<Session[]> {
-    const uses = await readRows(db, db.selectFrom('ballUse').select('serial').where('ballId', 'in', anyOf(ballIds)));
-    const serials = distinct(uses.map(({ serial }) => serial));
-    return readSessions(db, db.selectFrom('session').select('serial').where('serial', 'in', anyOf(serials)));
+/** Sessions here that name one of the returning balls, or did when the file was made. They may have changed since. */
+function sessionsOf(db: Db, ballIds: Set<string>, fileEvents: SurfaceEvent[]): Promise<Session[]> {
+    const naming = db
+        .selectFrom('ballUse')
+        .select('serial')
+        .where('ballId', 'in', anyOf([...ballIds]));
+    const named = distinct(fileEvents.filter(({ ballId }) => ballIds.has(ballId)).map(({ sessionId }) => sessionId));
+    return readSessions(
+        db,
+        newestFirst(db).where((eb) => eb('serial', 'in', naming).or('id', 'in', anyOf(named)))
+    );
 }
 
 /** Adds what is not here yet, and returns that. Records already here win. */
@@ -77,10 +83,7 @@ export async function mergeNotebook(
     const sessions = notIn(here.sessions, contents.sessions);
     const checkpoints = notIn(here.checkpoints, contents.checkpoints);
     const drills = notIn(here.drills, contents.drills);
-    const reunited = await sessionsNaming(
-        db,
-        balls.map(({ id }) => id)
-    );
+    const reunited = await sessionsOf(db, new Set(balls.map(({ id }) => id)), contents.events);
 
     // A new ball or session brings all its events, under fresh ids where theirs are taken.
     const isBrought = ({ ballId, sessionId }: SurfaceEvent): boolean =>
@@ -96,6 +99,11 @@ export async function mergeNotebook(
     await mergeEvents(db, fileEvents, new Set(events), here.events);
     for (const session of reunited) await syncWear(db, session);
     await mergeCheckpoints(db, checkpoints);
+    await keepServicesAfter(
+        db,
+        events,
+        contents.checkpoints.filter(({ id }) => here.checkpoints.has(id))
+    );
     const order = await nextOrder(db);
     await insertRows(
         db,

@@ -158,7 +158,7 @@ CREATE INDEX drillByBall ON drill (ballId);
 
 CREATE TABLE liveCursor (
     sessionId TEXT PRIMARY KEY REFERENCES session (id) ON DELETE CASCADE,
-    cursor TEXT NOT NULL
+    cursor TEXT
 ) STRICT;
 
 CREATE TABLE draft (

@@ -1,11 +1,11 @@
 import { settleSession, wearOf, type Session } from '@downlane/shared';
+import { sql } from 'kysely';
 import { newId } from '../../utils/newId';
 import { insertRows } from '../bulk';
 import { dropDraftsOf } from '../drafts';
 import { lastPosition } from '../lineage/places';
 import type { Db } from '../tables';
 import { insertParts, nextSerial, PART_TABLES, sessionRow } from './rows';
-import { sql } from 'kysely';
 
 /** Gives each ball the games-played event that the session owes it. One that exists keeps its id and position. */
 export async function syncWear(db: Db, session: Session): Promise<void> {
@@ -15,7 +15,7 @@ export async function syncWear(db: Db, session: Session): Promise<void> {
         .leftJoin('event', (join) => join.onRef('event.ballId', '=', 'ball.id').on('event.sessionId', '=', session.id))
         .select(['ball.id as ballId', 'event.id', 'event.note'])
         .select(sql<number>`coalesce(event.position, ${lastPosition(sql`ball.id`)} + 1)`.as('position'))
-        .where('ball.id', 'in', [...wear.keys()])
+        .where((eb) => eb('ball.id', 'in', [...wear.keys()]).or('event.id', 'is not', null))
         .groupBy('ball.id')
         .execute();
     const generated = { type: 'games-played', date: session.date, sessionId: session.id, grit: null, padNote: null } as const;
@@ -25,7 +25,7 @@ export async function syncWear(db: Db, session: Session): Promise<void> {
     await insertRows(db, 'event', events);
 }
 
-export async function saveSession(db: Db, unsettled: Session): Promise<void> {
+export async function writeSession(db: Db, unsettled: Session): Promise<void> {
     const session = settleSession(unsettled);
     const saved = await db.selectFrom('session').select('serial').where('id', '=', session.id).executeTakeFirst();
     const numbered = { session, serial: saved?.serial ?? (await nextSerial(db)) };
@@ -39,6 +39,12 @@ export async function saveSession(db: Db, unsettled: Session): Promise<void> {
     }
     await insertParts(db, [numbered]);
     await syncWear(db, session);
+}
+
+/** From the editor. If the night is open on the live screen, its place there is worked out afresh. */
+export async function saveSession(db: Db, session: Session): Promise<void> {
+    await writeSession(db, session);
+    await db.updateTable('liveCursor').set({ cursor: null }).where('sessionId', '=', session.id).execute();
     await dropDraftsOf(db, session.id);
 }
 

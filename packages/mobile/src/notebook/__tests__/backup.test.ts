@@ -6,6 +6,7 @@ import { aJpeg } from '../../../../../test/support/records';
 import { deleteBall } from '../../db/balls';
 import { deleteEvent } from '../../db/lineage/events';
 import { readSession } from '../../db/sessions/read';
+import { deleteSession } from '../../db/sessions/write';
 import { readSettings, saveSettings } from '../../db/settings';
 import { eraseNotebook } from '../eraseNotebook';
 
@@ -93,6 +94,21 @@ describe('adding to a notebook', () => {
         await book.importText(EXAMPLE);
         expect(await book.condition('b1')).toMatchObject({ grit: 1000, gamesSinceResurface: 4, totalGames: 51 });
         expect((await readSession(book.db, 's1')).moves[0].ballId).toBe('b1');
+    });
+
+    it('gives a returning ball nothing from a session that has since gone to another', async () => {
+        await book.bowl({ id: 's1', ballIds: ['b2'], games: [210, 198, 234] });
+        await book.write(deleteBall, 'b1');
+        await book.importText(EXAMPLE);
+        expect((await book.condition('b1')).totalGames).toBe(47);
+    });
+
+    it('puts a returning session back before a service done later that day', async () => {
+        await book.addCheckpoint('b2', '2027-01-05');
+        const file = await book.exportText();
+        await book.write(deleteSession, 's1');
+        await book.importText(file);
+        expect(await book.service('b2')).toMatchObject({ used: 0, checkpoint: { totalGames: 2 } });
     });
 
     it('exports a deleted ball as null, and remembers which records had named it', async () => {

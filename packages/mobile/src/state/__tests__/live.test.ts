@@ -1,6 +1,8 @@
 import { enterFirstBall, enterSpareBall, leavePins } from '@downlane/shared';
 import { testNotebook } from '../../../../../test/support/notebook';
-import { readNight } from '../../db/live';
+import { aLeave } from '../../../../../test/support/records';
+import { readDraft, saveDraft } from '../../db/drafts';
+import { readNight, readSpareHabits } from '../../db/live';
 import { enter, loadNight, undoEntry } from '../live/liveApi';
 import { createStore } from '../store';
 
@@ -53,4 +55,30 @@ it('lets the next write make good one that failed', async () => {
     book.disk.failWrite(1);
     await Promise.all([strike(), leaveTen()]);
     expect(await frames()).toEqual([1]);
+});
+
+it('keeps the notes of an unsaved edit, but not its outdated games', async () => {
+    await book.write(saveDraft, { form: 'session/night', fields: { id: 'night', notes: 'Tight', games: [] } });
+    await strike();
+    expect((await readDraft(book.db, 'session/night')).fields).toEqual({ id: 'night', notes: 'Tight' });
+});
+
+it('finds its place afresh after the session is edited', async () => {
+    await leaveTen();
+    await book.bowl({ id: 'night', ballIds: ['A'], games: [200] });
+    expect((await readNight(book.db, 'night')).cursor).toMatchObject({ game: 2, pending: null });
+});
+
+it('remembers a spare ball from earlier nights, but not a strike ball', async () => {
+    await book.addBall('P');
+    const thrown = (leave, ballId) => aLeave(leave, true, { game: 1, ballId });
+    await book.bowl({
+        ballIds: ['A'],
+        games: [200],
+        leaves: [thrown('10', 'A'), thrown('10', 'P'), thrown('4', 'P'), thrown('4', 'A')],
+    });
+    expect(await readSpareHabits(book.db)).toMatchObject([
+        { leave: '10', ballId: 'P' },
+        { leave: '4', ballId: null },
+    ]);
 });

@@ -1,5 +1,5 @@
-import { NOTHING_PENDING, takeBack, withCursor, type Night } from '@downlane/shared';
-import { closeNight, readNight, readOpenNight, readSpareHabits, saveCursor, saveNight, type OpenNight } from '../../db/live';
+import { NOTHING_PENDING, takeBack, withCursor, type Night, type Session } from '@downlane/shared';
+import { closeNight, readNight, readOpenNight, readSpareHabits, saveCursor, saveNight } from '../../db/live';
 import { readLastVisit } from '../../db/sessions/recents';
 import { notebookApi, reading, writing } from '../notebookApi';
 import type { AppThunk } from '../store';
@@ -9,7 +9,7 @@ export type NightChange = (night: Night) => Night;
 
 export const { useOpenNightQuery, useStartNightMutation, useCloseNightMutation } = notebookApi.injectEndpoints({
     endpoints: (build) => ({
-        openNight: build.query<OpenNight | null, void>({
+        openNight: build.query<Session | null, void>({
             queryFn: reading(readOpenNight),
             providesTags: ['OpenNight', 'Sessions'],
         }),
