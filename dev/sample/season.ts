@@ -47,7 +47,7 @@ function bowlNight(dice: Dice, date: Day, { occasion, games, line, ballIds, stri
 }
 
 export function sampleSeason(today: Day): NotebookContents {
-    const dice = seededDice(7);
+    const dice = seededDice(12);
     const dayIn = (week: number, weekday = 1): Day =>
         dayOf(addDays(previousFriday(noonOf(today)), (week - WEEKS) * 7 + weekday - FRIDAY));
     const [drillDate, createdAt] = [dayIn(-2), noonOf(dayIn(-2)).toISOString()];

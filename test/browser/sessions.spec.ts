@@ -73,6 +73,20 @@ test('an unsaved session survives a kill, and leaving it asks first', async ({ b
     await expect(bowler.field('Venue')).toHaveValue('');
 });
 
+test('a kill during a save leaves either the draft or the whole session', async ({ bowler, page }) => {
+    const ball = await bowler.addBall('Solid');
+    let saved = 0;
+    for (const delay of [0, 10, 20, 40, 300]) {
+        await bowler.startSession([200, 210, 180]);
+        await page.waitForTimeout(500);
+        const kill = (save: HTMLElement, ms) => void (save.click(), setTimeout(() => location.assign('/session/new'), ms));
+        await Promise.all([page.waitForEvent('load'), bowler.control('Save').evaluate(kill, delay)]);
+        if ((await bowler.field('Venue').inputValue()) === '') saved++;
+        await bowler.open(ball);
+        await expect(bowler.figure(`${3 * saved} total games`)).toBeVisible();
+    }
+});
+
 test('two league nights with a sanding between show what changed', async ({ bowler }) => {
     const ball = await bowler.addBall('Solid');
     await bowler.startSession([190, 201, 212], { 'League or event': 'Classic', Date: '2026-12-29' });

@@ -2,7 +2,7 @@ import { PIN_SPACING_INCHES, RACK, ROW_SPACING_INCHES, type PinPlace, type Pins 
 import { circles, type Point, type Size } from './shapes';
 
 /** In inches on the deck. Pins are drawn fatter than life, to be seen and tapped. */
-export const RACK_PIN_RADIUS = 5.1;
+const RACK_PIN_RADIUS = 5.1;
 export const RACK_SIZE: Size = { width: 4 * PIN_SPACING_INCHES, height: 3 * ROW_SPACING_INCHES + PIN_SPACING_INCHES };
 
 export function pinCenter({ row, column }: PinPlace): Point {

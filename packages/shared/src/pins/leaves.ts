@@ -28,7 +28,7 @@ export function pinsOfLeave(name: string): number[] {
     return name.split('-').map(Number);
 }
 
-export function leaveNickname(pins: Pins): string | null {
+function leaveNickname(pins: Pins): string | null {
     const name = leaveName(pins);
     return Object.entries(NICKNAMES).find(([, leaves]) => leaves.includes(name))?.[0] ?? null;
 }
@@ -50,8 +50,7 @@ export function describeLeave(pins: Pins): string {
     return dotted(leaveName(pins), leaveNickname(pins) ?? (isSplit(pins) && 'Split'));
 }
 
-export const LEAVE_KINDS = ['single', 'multiple', 'split'] as const;
-export type LeaveKind = (typeof LEAVE_KINDS)[number];
+export type LeaveKind = 'single' | 'multiple' | 'split';
 
 export function leaveKind(pins: Pins): LeaveKind {
     if (pins.length === 1) return 'single';

@@ -1,8 +1,9 @@
+import { hcl } from 'd3-color';
 import { z } from 'zod';
 import type { Day } from '../basics/days';
 import { calendarDay, numberIn, oneOf, optional, optionalText, requiredText, TEXT_LIMITS, wholeIn, type Range } from './rules';
 
-export const COVERSTOCKS = ['reactive-solid', 'reactive-pearl', 'reactive-hybrid', 'urethane', 'plastic'] as const;
+const COVERSTOCKS = ['reactive-solid', 'reactive-pearl', 'reactive-hybrid', 'urethane', 'plastic'] as const;
 export type Coverstock = (typeof COVERSTOCKS)[number];
 
 export const CORES = ['symmetric', 'asymmetric'] as const;
@@ -66,8 +67,15 @@ export const BALL_RULES = {
     color: z.string().regex(/^#[0-9a-f]{6}$/i, 'color must be written like #3457d0'),
 };
 
-/** An unused color while there is one, and after that the least used. */
+/** Steps of this many degrees spread hues evenly however many are taken. */
+const GOLDEN_ANGLE = 137.508;
+
+/** The first unused color: one of the named ones while they last. */
 export function nextBallColor(taken: readonly string[]): string {
-    const uses = (color: string): number => taken.filter((other) => other === color).length;
-    return Object.values<string>(BALL_COLORS).reduce((best, color) => (uses(color) < uses(best) ? color : best));
+    const used = new Set(taken);
+    const named = Object.values<string>(BALL_COLORS);
+    for (let index = 0; ; index++) {
+        const color = named[index] ?? hcl(index * GOLDEN_ANGLE, 55, 48 + (index % 13)).formatHex();
+        if (!used.has(color)) return color;
+    }
 }

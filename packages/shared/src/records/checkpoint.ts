@@ -1,7 +1,7 @@
 import type { Day } from '../basics/days';
 import { oneOf, requiredText, TEXT_LIMITS, wholeIn } from './rules';
 
-export const RULE_TYPES = ['games', 'days'] as const;
+const RULE_TYPES = ['games', 'days'] as const;
 export type RuleType = (typeof RULE_TYPES)[number];
 
 /** Where a checkpoint's count starts. It is a place in the lineage, so the count follows corrections to history. */

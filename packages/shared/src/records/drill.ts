@@ -1,7 +1,7 @@
 import type { Day } from '../basics/days';
 import { identifier, oneOf, optional, optionalText, pinSet, requiredText, TEXT_LIMITS } from './rules';
 
-export const DRILL_STATUSES = ['queued', 'in-progress', 'done'] as const;
+const DRILL_STATUSES = ['queued', 'in-progress', 'done'] as const;
 export type DrillStatus = (typeof DRILL_STATUSES)[number];
 
 /** What the drill form sets. */

@@ -21,7 +21,7 @@ import {
 export const SESSION_TYPES = ['league', 'tournament', 'practice'] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
 
-export const MOVE_REASONS = ['transition', 'carry', 'miss', 'other'] as const;
+const MOVE_REASONS = ['transition', 'carry', 'miss', 'other'] as const;
 export type MoveReason = (typeof MOVE_REASONS)[number];
 
 export const MAX_GAMES = 12;

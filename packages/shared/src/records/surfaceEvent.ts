@@ -4,7 +4,7 @@ import { GRIT_RANGE } from './ball';
 import { calendarDay, oneOf, optional, optionalText, TEXT_LIMITS, wholeIn, type Range } from './rules';
 
 export const WORK_TYPES = ['resurface', 'sand', 'polish', 'clean', 'oil-extract'] as const;
-export const EVENT_TYPES = [...WORK_TYPES, 'games-played'] as const;
+const EVENT_TYPES = [...WORK_TYPES, 'games-played'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
 /** Work that starts the count of games "since resurface" again. */
@@ -12,7 +12,7 @@ export const RESETTING_TYPES: readonly EventType[] = ['resurface', 'sand'];
 /** Work that changes the finish, and so may carry a grit. */
 export const FINISHING_TYPES: readonly EventType[] = [...RESETTING_TYPES, 'polish'];
 
-export const EVENT_GAMES_RANGE: Range = { min: 1, max: 10_000 };
+const EVENT_GAMES_RANGE: Range = { min: 1, max: 10_000 };
 
 export interface SurfaceEvent {
     id: string;

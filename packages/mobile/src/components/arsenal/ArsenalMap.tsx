@@ -49,7 +49,19 @@ export function ArsenalMap({ balls }: ArsenalMapProps): ReactElement {
                                     </G>
                                 );
                             })}
-                            {spots.map(({ label, items }) => label && <AxisLabel key={items[0].ball.id} strong {...label} />)}
+                            {spots.map(
+                                ({ label, items }) =>
+                                    label && (
+                                        <G key={items[0].ball.id}>
+                                            <Path
+                                                d={`M${label.x - label.width / 2} ${label.y}h${label.width}`}
+                                                stroke={ink.card}
+                                                strokeWidth={label.height}
+                                            />
+                                            <AxisLabel strong {...label} />
+                                        </G>
+                                    )
+                            )}
                         </Svg>
                         {spots.map((spot) => (
                             <MapDot key={spot.items[0].ball.id} spot={spot} />

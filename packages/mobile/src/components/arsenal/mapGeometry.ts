@@ -1,6 +1,7 @@
 import { GRIT_RANGE, SHAPE_RANGE, type Point, type Size } from '@downlane/shared';
 import { scaleLinear, scaleLog } from 'd3-scale';
 
+/** Given by its center. */
 type Box = Point & Size;
 
 export interface MapScales {
@@ -12,8 +13,8 @@ export interface MapScales {
 /** One dot, which holds every ball too near to be tapped apart. */
 export interface Spot<Item> extends Point {
     items: [Item, ...Item[]];
-    /** Its center. Absent when there is no room. */
-    label?: Point & { text: string };
+    /** Absent when there is no room. */
+    label?: Box & { text: string };
 }
 
 export const DOT = 26;
@@ -34,7 +35,6 @@ export function mapScales({ width, height }: Size, grits: number[]): MapScales {
     };
 }
 
-/** Boxes are given by their centers. */
 function overlap(a: Box, b: Box): boolean {
     return Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 }
@@ -81,7 +81,7 @@ export function placeSpots<Item>(
         const box = labelBoxes(spot, text, map).find((candidate) => !taken.some((other) => overlap(candidate, other)));
         if (!box) continue;
         taken.push(box);
-        spot.label = { x: box.x, y: box.y, text };
+        spot.label = { ...box, text };
     }
     return spots;
 }

@@ -1,5 +1,5 @@
 import { BALL_COLORS } from '@downlane/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles';
@@ -8,9 +8,11 @@ import type { FieldProps } from '../forms';
 
 export function ColorField<Values extends FieldValues>({ control, name, label }: FieldProps<Values>): ReactElement {
     const { field } = useController({ control, name });
+    const [given] = useState<string>(field.value);
+    const colors = Object.values<string>(BALL_COLORS).includes(given) ? BALL_COLORS : { 'Its own': given, ...BALL_COLORS };
     return (
         <View role="radiogroup" aria-label={label} style={styles.swatches}>
-            {Object.entries(BALL_COLORS).map(([colorName, color]) => (
+            {Object.entries(colors).map(([colorName, color]) => (
                 <Tappable
                     key={color}
                     role="radio"

@@ -14,7 +14,7 @@ interface LineageListProps {
     children?: ReactNode;
 }
 
-/** A card whose rows are a recycled list, so it is drawn as a top, rows and a bottom. */
+/** A card whose rows are a windowed list, so it is drawn as a top, rows and a bottom. */
 export function LineageList({ history, children }: LineageListProps): ReactElement {
     const { ink } = useAppTheme();
     const { bottom } = useSafeAreaInsets();

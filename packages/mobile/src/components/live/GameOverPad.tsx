@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LiveView } from '../../state';
 import { layout } from '../../styles';
-import { Figure } from '../common';
-import { PadButtons } from './PadButtons';
+import { AppText, Figure } from '../common';
+import { PAD_BUTTON_HEIGHT, PadButtons } from './PadButtons';
 import { PadHeader } from './PadHeader';
 import { TotalAction } from './TotalAction';
 import { useEntries } from './useEntries';
@@ -19,6 +19,7 @@ export function GameOverPad({ timeline }: GameOverPadProps): ReactElement {
     const { night } = timeline;
     const number = night.cursor.game;
     const game = currentGame(night);
+    const handleNext = (): void => enter((now) => turnToGame(now, number + 1));
     return (
         <>
             <PadHeader
@@ -28,23 +29,21 @@ export function GameOverPad({ timeline }: GameOverPadProps): ReactElement {
             >
                 {!isPinByPin(game) && <TotalAction night={night} />}
             </PadHeader>
-            {/* Away from where Strike was and will be, so that a double tap on either does not press the other. */}
-            <View style={styles.next}>
-                {number < MAX_GAMES && (
-                    <PadButtons
-                        buttons={[{ text: 'Next game', primary: true, onPress: () => enter((now) => turnToGame(now, number + 1)) }]}
-                    />
-                )}
-            </View>
-            <View style={layout.row}>
+            <View style={[layout.row, styles.figures]}>
                 <Figure value={game.score ?? NO_FIGURE} caption="score" />
                 <Figure value={game.strikes ?? NO_FIGURE} caption="strikes" />
                 <Figure value={seriesOf(night.session.games)} caption="series" />
+            </View>
+            {number < MAX_GAMES && <PadButtons buttons={[{ text: 'Next game', primary: true, onPress: handleNext }]} />}
+            {/* Where Strike was and will be, so that a double tap on it or on "Next game" does not press the other. */}
+            <View style={[layout.center, styles.hint]}>
+                <AppText variant="caption">Done for the night? Finish is at the top.</AppText>
             </View>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    next: { flex: 1, maxHeight: 360, justifyContent: 'center' },
+    figures: { flex: 1, maxHeight: 300 },
+    hint: { minHeight: PAD_BUTTON_HEIGHT },
 });

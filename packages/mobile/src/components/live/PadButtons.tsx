@@ -16,6 +16,8 @@ interface PadButtonsProps {
     buttons: PadButton[];
 }
 
+export const PAD_BUTTON_HEIGHT = 56;
+
 const DOUBLE_TAP = { ms: 350, points: 16 };
 
 export function PadButtons({ buttons }: PadButtonsProps): ReactElement {
@@ -65,5 +67,5 @@ export function PadButtons({ buttons }: PadButtonsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    button: { minHeight: 56, borderWidth: 1, borderRadius: RADIUS.card },
+    button: { minHeight: PAD_BUTTON_HEIGHT, borderWidth: 1, borderRadius: RADIUS.card },
 });

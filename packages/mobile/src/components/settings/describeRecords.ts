@@ -1,7 +1,7 @@
 import { plural, sumBy } from '@downlane/shared';
 import type { Additions, RecordCounts } from '../../state';
 
-export function describeCounts({ balls, sessions, photos }: RecordCounts): string {
+function describeCounts({ balls, sessions, photos }: RecordCounts): string {
     return `${plural(balls, 'ball')}, ${plural(sessions, 'session')}, ${plural(photos, 'photo')}`;
 }
 

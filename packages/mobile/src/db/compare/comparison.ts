@@ -5,7 +5,6 @@ import {
     type CompareFilter,
     type Comparison,
     type GameTally,
-    type Grouping,
     type GroupTally,
     type GroupValue,
     type LineUse,

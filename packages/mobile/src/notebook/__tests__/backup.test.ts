@@ -8,6 +8,7 @@ import { deleteEvent } from '../../db/lineage/events';
 import { readSession } from '../../db/sessions/read';
 import { deleteSession } from '../../db/sessions/write';
 import { readSettings, saveSettings } from '../../db/settings';
+import { parseInPieces } from '../backup/parseInPieces';
 import { eraseNotebook } from '../eraseNotebook';
 
 const EXAMPLE = JSON.stringify(example);
@@ -28,6 +29,13 @@ it('gives back the same notebook, photos included, after export, delete all and 
         expect(await book.contents()).toEqual(before);
     });
     await fc.assert(property, { seed: 2027, numRuns: 40 });
+});
+
+it('keeps no photo once it has streamed past', () => {
+    const parser = parseInPieces();
+    const write = (text) => parser.write(new TextEncoder().encode(text));
+    expect([write('{"photos": [{"id": "a"}, {"id"'), write(': "b"}]}')]).toEqual([[{ id: 'a' }], [{ id: 'b' }]]);
+    expect(parser.end()).toEqual({ photos: [] });
 });
 
 const reversedKeys = (_, value) =>

@@ -10,6 +10,7 @@ import {
     moveForm,
     moveFormValues,
     newBall,
+    nextBallColor,
     sessionForm,
     sessionFormValues,
     totalForm,
@@ -36,6 +37,13 @@ it('needs only a name for a ball', () => {
         shapeScore: 5,
     });
     expect(ball({ name: '  ' })).toBe('name is required');
+});
+
+it('gives every new ball a color of its own', () => {
+    const colors = Array(60)
+        .fill(0)
+        .reduce((taken) => [...taken, nextBallColor(taken)], []);
+    expect(new Set(colors.map((color) => ball({ color }).color)).size).toBe(60);
 });
 
 it('counts a name’s length in characters', () => {
