@@ -1,7 +1,8 @@
 import { PLATE_SIZE } from '@downlane/shared';
 import { Resvg } from '@resvg/resvg-js';
 import sharp from 'sharp';
-import { INK, type Box } from './kit';
+import { INK } from './kit/palette';
+import type { Box } from './kit/point';
 
 const PIXELS_PER_POINT = 3;
 const FONT_FILES = ['500Medium', '700Bold'].map((weight) =>

@@ -8,6 +8,9 @@ export interface CardProps {
     children?: ReactElement;
 }
 
+/** Between cards, and between a card and the plate's edge. */
+export const CARD_GAP = 6;
+
 export function Card({ box: { x, y, width, height }, children }: CardProps): ReactElement {
     const id = `card-${x}-${y}`;
     const shape = <rect x={x} y={y} width={width} height={height} rx={10} fill={INK.deep} />;

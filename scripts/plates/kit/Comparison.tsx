@@ -1,10 +1,10 @@
 import { PLATE_SIZE } from '@downlane/shared';
 import type { ReactElement } from 'react';
 import { Caption } from './Caption';
-import { Card } from './Card';
+import { Card, CARD_GAP } from './Card';
 import type { Point } from './point';
 
-export interface ComparedCase {
+interface ComparedCase {
     name: string;
     note: string;
     color?: string;
@@ -18,19 +18,18 @@ export interface ComparisonProps<Case> {
     draw: (item: Case, middle: Point) => ReactElement;
 }
 
-const GAP = 6;
 const CAPTION_HEIGHT = 70;
 const CAPTION_WIDTH = 112;
 
 /** Two or three captioned cards that fill the plate. */
 export function Comparison<Case extends ComparedCase>({ cases, stacked = false, draw }: ComparisonProps<Case>): ReactElement {
-    const width = (PLATE_SIZE.width - GAP) / (stacked ? 1 : cases.length) - GAP;
-    const height = (PLATE_SIZE.height - GAP) / (stacked ? cases.length : 1) - GAP;
+    const width = (PLATE_SIZE.width - CARD_GAP) / (stacked ? 1 : cases.length) - CARD_GAP;
+    const height = (PLATE_SIZE.height - CARD_GAP) / (stacked ? cases.length : 1) - CARD_GAP;
     return (
         <>
             {cases.map((item, index) => {
-                const x = GAP + (stacked ? 0 : index * (width + GAP));
-                const y = GAP + (stacked ? index * (height + GAP) : 0);
+                const x = CARD_GAP + (stacked ? 0 : index * (width + CARD_GAP));
+                const y = CARD_GAP + (stacked ? index * (height + CARD_GAP) : 0);
                 const middle: Point = stacked
                     ? [x + (width - CAPTION_WIDTH) / 2, y + height / 2]
                     : [x + width / 2, y + (height - CAPTION_HEIGHT) / 2];
@@ -40,7 +39,7 @@ export function Comparison<Case extends ComparedCase>({ cases, stacked = false, 
                         <Caption
                             at={
                                 stacked
-                                    ? [x + width - CAPTION_WIDTH + GAP, middle[1] - 16]
+                                    ? [x + width - CAPTION_WIDTH + CARD_GAP, middle[1] - 16]
                                     : [middle[0], y + height - CAPTION_HEIGHT + 14]
                             }
                             align={stacked ? 'start' : 'middle'}

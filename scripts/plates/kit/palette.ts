@@ -18,4 +18,5 @@ export const INK = {
     rust: '#c2410c',
     cobalt: '#2f55c8',
     pine: '#0f7a5a',
+    violet: '#7b3fc4',
 } as const;

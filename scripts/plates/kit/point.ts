@@ -16,10 +16,12 @@ export function between(from: Point, to: Point, share = 0.5): Point {
     return [from[0] + (to[0] - from[0]) * share, from[1] + (to[1] - from[1]) * share];
 }
 
+export const sin = (degrees: number): number => Math.sin((degrees * Math.PI) / 180);
+export const cos = (degrees: number): number => sin(degrees + 90);
+
 /** Degrees run anticlockwise from three o'clock, as on paper. */
 export function polar(centre: Point, radius: number, degrees: number): Point {
-    const radians = (degrees * Math.PI) / 180;
-    return shift(centre, radius * Math.cos(radians), -radius * Math.sin(radians));
+    return shift(centre, radius * cos(degrees), -radius * sin(degrees));
 }
 
 export function heading(from: Point, to: Point): number {

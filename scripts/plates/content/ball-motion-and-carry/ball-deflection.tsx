@@ -27,7 +27,7 @@ export const plate: PlateSource = {
                         [0, -14.1],
                         [-8, -36.6],
                     ],
-                    tone: 'good',
+                    tone: 'green',
                 },
                 {
                     points: [
@@ -36,19 +36,19 @@ export const plate: PlateSource = {
                         [5.2, -16.6],
                         [13, -36.6],
                     ],
-                    tone: 'pin',
+                    tone: 'blue',
                 },
                 { points: [[3.3, 1.8], ...STRIKE_PATH.slice(1), [0.9, -36.6]] },
             ]}
             tags={[
-                { at: [-10, -39.2], text: 'Drove', tone: 'good' },
+                { at: [-14, -39.2], text: 'Drove through', tone: 'green' },
                 { at: [1.4, -39.2], text: 'Flush' },
-                { at: [15, -39.2], text: 'Deflected', tone: 'pin' },
+                { at: [15, -39.2], text: 'Deflected', tone: 'blue' },
             ]}
             notes={[
-                { text: 'Over the 8', note: 'high hit', tone: 'good' },
+                { text: 'Over the 8', note: 'high hit', tone: 'green' },
                 { text: 'Between', note: 'flush hit' },
-                { text: 'Outside the 9', note: 'light hit', tone: 'pin' },
+                { text: 'Outside the 9', note: 'light hit', tone: 'blue' },
             ]}
         />
     ),

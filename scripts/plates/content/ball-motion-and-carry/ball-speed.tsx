@@ -8,16 +8,15 @@ const mphAt = (feet: number): number => 18 - 0.024 * feet - 1.07 / (1 + Math.exp
 
 export const plate: PlateSource = {
     title: 'Release, Average and Monitor Speed',
-    body: `
-        A ball slows all the way down the lane, so its speed depends on where it is measured. The example shot leaves the hand at
-        18 mph, loses a little through the oil and more on the dry back end, and reaches the pins at 15.5. A stopwatch from foul
-        line to head pin reads 2.41 seconds, and 40.91 divided by that time gives the average for the trip: 17 mph.
+    body: `A ball slows all the way down the lane, so its speed depends on where it is measured. The example shot leaves the hand
+        at 18 mph, loses a little through the oil and more on the dry back end, and reaches the pins at 15.5. A stopwatch from
+        foul line to head pin reads 2.41 seconds, and 40.91 divided by that time gives the average for the trip: 17 mph.
 
         All three numbers are correct. Scoring monitors take their reading near the pins, so they usually show the lowest, about 2
         to 2.5 mph under release speed. A bowler who notes 15.5 from a monitor one week and 17 from a stopwatch the next may have
         changed nothing. Speeds can be compared only when they come from the same kind of measurement.`,
-    description:
-        'A curve of speed against distance falls from 18 mph at release to 15.5 at the pins, most steeply after the oil ends at 40 feet. A dashed line marks the 17 mph average.',
+    description: `A curve of speed against distance starts at 18 mph and ends at 15.5, falling most steeply after the oil ends at
+        40 feet. A dashed line marks the 17 mph average.`,
     related: ['speed-rev-balance', 'weight-and-speed', 'skid-hook-roll'],
     figure: (
         <Graph

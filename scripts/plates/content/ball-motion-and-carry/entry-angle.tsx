@@ -3,9 +3,9 @@ import { shift } from '../../kit';
 import type { PlateSource } from '../../plate';
 
 const ENTRIES = [
-    { entry: 1.4, note: 'straight-ball limit', tone: 'pin' },
-    { entry: 4, note: '0.79 boards a foot', tone: 'ball' },
-    { entry: 6, note: '1.19 boards a foot', tone: 'ball' },
+    { entry: 1.4, note: 'straight-ball limit', tone: 'blue' },
+    { entry: 4, note: '0.79 boards a foot', tone: 'subject' },
+    { entry: 6, note: '1.19 boards a foot', tone: 'subject' },
 ] as const;
 
 export const plate: PlateSource = {
@@ -14,10 +14,10 @@ export const plate: PlateSource = {
         length and make it look dramatic. Here the last 5 feet are drawn without any stretching, and three paths finish on board
         17.5.
 
-        A straight ball rolled from the very edge of the lane manages only about 1.4 degrees. Carry is best at about 4 to 6
-        degrees, which takes hook: the ball is crossing 0.79 to 1.19 boards in every foot. Even so, the paths lean only slightly
-        from the dashed line of the boards. The values are the same from the left side. Angle describes the finish alone, so a
-        ball that covers many boards overall can still arrive at a shallow one.`,
+        A straight ball rolled from the very edge of the lane manages only about 1.4 degrees. Pocket hits strike most often from
+        roughly 4 to 6 degrees, and that takes hook: the ball is crossing 0.79 to 1.19 boards in every foot. Even so, the paths
+        lean only slightly from the dashed line of the boards. The values are the same from the left side. Angle describes the
+        finish alone, so a ball that covers many boards overall can still arrive at a shallow one.`,
     description: `Three true-scale strips of the last five feet of lane, with balls entering the pocket at 1.4, 4 and 6 degrees.
         Even the steepest path leans only slightly.`,
     related: ['pocket-board', 'launch-angle', 'arc-and-flip', 'ball-deflection'],

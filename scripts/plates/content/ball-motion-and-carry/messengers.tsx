@@ -22,10 +22,10 @@ export const plate: PlateSource = {
             balls={[{ at: touching(1, 16), entry: 5 }]}
             flights={[flight(1, [-WALL_X, -22], 10)]}
             tags={[
-                { at: [-24, -8], text: 'Side wall', to: [-WALL_X, -8], tone: 'plain' },
-                { at: [-2, -23.6], text: 'Messenger', tone: 'pin' },
+                { at: [-13, -1], text: 'Side wall', to: [-WALL_X, -1], tone: 'plain' },
+                { at: [5, -24.3], text: 'Messenger', tone: 'blue' },
             ]}
-            notes={[{ text: 'Off the wall, into the 10', note: 'scored like any other strike', tone: 'pin' }]}
+            notes={[{ text: 'Off the wall, into the 10', note: 'scored like any other strike', tone: 'blue' }]}
             twin="left-hander"
         />
     ),

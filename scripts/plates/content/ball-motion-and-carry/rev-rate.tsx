@@ -13,10 +13,10 @@ export const plate: PlateSource = {
         behind a right-hander, clockwise from behind a left-hander.
 
         In the example the tape advances a quarter turn every three frames and is back at the top after 12. At 60 frames a
-        second that is one turn in a fifth of a second, or 300 rpm. The count is coarse, since 11 frames would give 327 and 13
+        second the turn has taken 0.2 second, which makes 300 rpm. The count is coarse, since 11 frames would give 327 and 13
         would give 277. Only the first moments tell you about the release. Friction speeds up the spin farther down the lane, so
         total turns on the way to the pins measure something else.`,
-    description: `A film strip of five balls with a tape stripe at 0, 90, 180, 270 and 360 degrees, spanning 12 frames. One turn
+    description: `A film strip of five balls whose tape advances by quarter turns through a full circle in 12 frames. One turn
         in 0.2 second works out to 300 rpm.`,
     related: ['speed-rev-balance', 'ball-speed', 'positive-axis-point'],
     figure: (

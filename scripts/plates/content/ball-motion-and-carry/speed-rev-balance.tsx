@@ -4,17 +4,16 @@ import type { PlateSource } from '../../plate';
 
 export const plate: PlateSource = {
     title: 'Speed-Dominant and Rev-Dominant',
-    body: `
-        Speed carries a ball down the lane before friction can act, and revs give friction something to work with. What shapes the
-        shot is the proportion between them. Anywhere along the diagonal band the two are matched, whether both are low or both
-        are high. Above it a bowler is called rev-dominant, and the ball tends to hook early. Below it the word is speed-dominant,
-        and the ball tends to skid long.
+    body: `Speed carries a ball down the lane before friction can act, and revs give friction something to work with. What shapes
+        the shot is the proportion between them. Anywhere along the diagonal band the two are matched, whether both are low or
+        both are high. Above it a bowler is called rev-dominant, and the ball tends to hook early. Below it the word is
+        speed-dominant, and the ball tends to skid long.
 
         The two marked bowlers have the same rev rate and land on opposite sides through speed alone. Given the same ball on the
         same lane, one would call it early and the other weak. The axes carry no numbers because there is no agreed boundary, and
         axis tilt, axis rotation and oil all change how a given balance looks.`,
-    description:
-        'Rev rate against ball speed, without numbers. A diagonal band is labeled matched; two balls at the same rev rate sit in the rev-dominant area above it and the speed-dominant area below.',
+    description: `Rev rate against ball speed, without numbers. A diagonal band is labeled matched; two balls at the same rev rate
+        sit in the rev-dominant area above it and the speed-dominant area below.`,
     related: ['ball-speed', 'rev-rate', 'roll-out'],
     figure: (
         <Graph x={{ domain: [0, 10], ends: ['slower', 'faster'], title: 'Ball speed' }} y={{ domain: [0, 10], title: 'Rev rate' }}>

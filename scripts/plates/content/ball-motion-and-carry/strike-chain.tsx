@@ -21,7 +21,7 @@ export const plate: PlateSource = {
             flights={[flight(1, 2), flight(2, 4), flight(4, 7), flight(3, 6), flight(6, 10), flight(5, 8)]}
             notes={[
                 { text: 'Ball takes four', note: '1, 3, 5 and 9' },
-                { text: 'Pins take six', note: '1-2-4-7, 3-6-10 and 5-8', tone: 'pin' },
+                { text: 'Pins take six', note: '1-2-4-7, 3-6-10 and 5-8', tone: 'blue' },
             ]}
         />
     ),

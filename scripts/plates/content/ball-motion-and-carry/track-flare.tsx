@@ -31,9 +31,9 @@ export const plate: PlateSource = {
                 { path: FIRST_RING },
                 { path: arc(widest, flared(widest, 1)), color: INK.text, width: 2, arrow: 'both' },
             ]}
-            tags={[{ on: spot(-5.5, -0.9), text: 'Total\nspread' }]}
             callouts={[
                 { on: BOW_TIE, to: [252, 26], text: 'Bow tie', note: 'the rings cross', color: INK.sky },
+                { on: flared(widest, 0.5), to: [94, 304], text: 'Total spread', color: INK.text },
                 { on: onFirstRing(146), to: [262, 278], text: 'First ring', note: 'at release' },
             ]}
         />

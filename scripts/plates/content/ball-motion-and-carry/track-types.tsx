@@ -10,9 +10,9 @@ const ROLLS = [
 
 export const plate: PlateSource = {
     title: 'Full Roller, Semi-Roller and Spinner',
-    body: `Lane oil prints a ring on the ball wherever it rolls, and the first ring gives a release its name. A full roller's
-        ring is as large as the ball itself and passes between the fingers and the thumb. A semi-roller's is a little smaller
-        and runs just beside all three holes. A spinner's is a small circle well away from the grip, the sign of a steeply
+    body: `Lane oil prints a ring on the ball wherever it rolls, and the first ring gives a release its customary name. A full
+        roller's ring is as large as the ball itself and passes between the fingers and the thumb. A semi-roller's is a little
+        smaller and runs just beside all three holes. A spinner's is a small circle well away from the grip, the sign of a steeply
         tilted axis.
 
         Each right-handed ball appears twice, first from the grip and then turned to bring its left side into view. A

@@ -13,17 +13,16 @@ const SHOTS = [
 
 export const plate: PlateSource = {
     title: 'Ball Weight Against Ball Speed',
-    body: `
-        A ball's forward energy grows in step with its weight but with the square of its speed. At 17 mph, balls of 14, 15 and 16
-        pounds carry 183, 196 and 210 joules, so each pound is worth about 7 percent. The bottom bar keeps the 15-pound ball and
-        slows it by one mile per hour. That costs a little over 11 percent and leaves 174 joules, less than the 14-pounder has at
-        full speed.
+    body: `A ball's forward energy grows in step with its weight but with the square of its speed. At 17 mph, balls of 14, 15 and
+        16 pounds carry 183, 196 and 210 joules, so each pound is worth about 7 percent. The bottom bar keeps the 15-pound ball
+        and slows it by one mile per hour. That costs a little over 11 percent and leaves 174 joules, less than the 14-pounder has
+        at full speed.
 
         A heavier ball therefore brings more energy only if it gives up very little speed. Energy is also just one part of carry.
         Extra weight reduces deflection as the ball drives through the rack, and these bars leave out rotation, entry angle and
         where the head pin is struck.`,
-    description:
-        'Four bars of forward energy. At 17 mph, 16, 15 and 14 pounds give 210, 196 and 183 joules; 15 pounds at 16 mph gives the least, 174.',
+    description: `Four bars of forward energy. At 17 mph, 16, 15 and 14 pounds give 210, 196 and 183 joules; 15 pounds at 16 mph
+        gives the least, 174.`,
     related: ['ball-speed', 'ball-deflection', 'core-numbers-by-weight'],
     figure: (
         <Bars

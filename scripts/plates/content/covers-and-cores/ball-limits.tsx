@@ -1,5 +1,5 @@
-import { BallSection, circleArc, EdgeLens } from '../../figures/ballSection';
-import { Caption, Disc, heading, INK, Label, polar, shift, Stroke, type Point } from '../../kit';
+import { BallSection, EdgeLens } from '../../figures/ballSection';
+import { Caption, circleArc, Disc, heading, INK, Label, polar, shift, Stroke, type Point } from '../../kit';
 import type { PlateSource } from '../../plate';
 
 const ball = { centre: [130, 156], radius: 108 } as const;

@@ -11,8 +11,7 @@ const RISES = [
 
 export const plate: PlateSource = {
     title: 'Cover Hardness and Its Changing Limits',
-    body: `
-        Cover hardness is read on a durometer's D scale, where a higher number is harder, and USBC sets a minimum. That minimum
+    body: `Cover hardness is read on a durometer's D scale, where a higher number is harder, and USBC sets a minimum. That minimum
         was 72D through 2020. It rose to 73D for models approved from 2021, and for every ball made from August 2022. The bottom
         row is the newest step: since December 31, 2025, new performance balls that take more than 90 minutes to absorb oil,
         chiefly urethane, need 78D.
@@ -20,8 +19,8 @@ export const plate: PlateSource = {
         Older approved models remain usable wherever a league or event allows them. From January 1, 2026, however, USBC's national
         events either bar slow-absorbing performance balls or require 78D, so one ball can be legal on league night and refused at
         a tournament. Many published guides still quote 72D. The event's own current rules settle the matter.`,
-    description:
-        'A timeline from 2018 to 2027. The minimum rises from 72D to 73D for new approvals in 2021 and for all production in August 2022, and to 78D for new slow-absorbing balls at the end of 2025.',
+    description: `A timeline from 2018 to 2027. The minimum rises from 72D to 73D for new approvals in 2021 and for all production
+        in August 2022, and to 78D for new slow-absorbing balls at the end of 2025.`,
     related: ['urethane-covers', 'ball-limits', 'surface-rule'],
     figure: (
         <Timeline

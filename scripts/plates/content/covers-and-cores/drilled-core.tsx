@@ -17,12 +17,12 @@ export const plate: PlateSource = {
     title: 'What Drilling Does to a Core',
     body: `The RG and differential on a specification sheet are measured before any holes exist. Drilling takes mass out of the
         cover, the filler and often the core itself, and it takes it all from one side. On the left, an undrilled symmetric ball
-        has the same high RG about every axis through its waist. On the right, the holes have bitten into the core and singled
-        out one of them, which tends to lie toward the thumb hole, usually the largest and deepest.
+        has the same high RG about every axis through its waist. On the right, the holes have bitten into the core and singled out
+        one of them, which tends to lie toward the thumb hole, usually the largest and deepest.
 
-        Every drilled ball is thus at least slightly asymmetric, whichever hand it fits. How far the numbers move depends on the
-        size, depth and position of the holes; the shift drawn here is only an illustration. Published figures remain a fair way
-        to compare models, without being an exact account of the ball in the bag.`,
+        A drilled ball thus tends to be at least slightly asymmetric, whichever hand it fits. How far the numbers move depends on
+        the size, depth and position of the holes; the shift drawn here is only an illustration. Published figures remain a fair
+        way to compare models, without being an exact account of the ball in the bag.`,
     description: `The same cutaway ball undrilled and drilled. Finger and thumb holes bite into the core, and the high-RG axis
         swings toward the thumb hole.`,
     related: ['core-symmetry', 'intermediate-differential', 'total-differential', 'plug-and-redrill'],

@@ -1,5 +1,5 @@
-import { BallSection, circleArc, pointsPerInch } from '../../figures/ballSection';
-import { Comparison, Disc, INK, Label, polar, shift, Stroke } from '../../kit';
+import { BallSection, pointsPerInch } from '../../figures/ballSection';
+import { circleArc, Comparison, Disc, INK, Label, polar, shift, Stroke } from '../../kit';
 import type { PlateSource } from '../../plate';
 
 const RADIUS = 80;

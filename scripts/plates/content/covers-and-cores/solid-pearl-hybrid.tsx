@@ -5,17 +5,16 @@ import type { PlateSource } from '../../plate';
 
 export const plate: PlateSource = {
     title: 'Solid, Pearl and Hybrid',
-    body: `
-        These are three versions of reactive resin. A solid generally has the most friction and starts to hook earliest. A pearl
-        has the least and tends to save its turn for farther down the lane. A hybrid combines the two materials and usually falls
-        between them.
+    body: `These are three versions of reactive resin. A solid generally has the most friction and starts to hook earliest. A
+        pearl has the least and tends to save its turn for farther down the lane. A hybrid combines the two materials and usually
+        falls between them.
 
         Each is drawn as a range because the finish moves a ball a long way: sanded at the early end, polished at the late end.
         The ranges overlap far more than they differ. The dashed line passes through a polished solid and a sanded pearl that
         start to hook at the same place, and with a little more sanding the pearl would be the earlier of the two. The scale has
         no numbers, since the order is a tendency that holds best between similar covers with the same finish.`,
-    description:
-        'Three overlapping bars on a scale from earlier to later hook, for solid, hybrid and pearl. Each runs from sanded to polished, and a dashed line shows a polished solid level with a sanded pearl.',
+    description: `Three overlapping bars on a scale from earlier to later hook, for solid, hybrid and pearl. Each runs from sanded
+        to polished, and a dashed line shows a polished solid level with a sanded pearl.`,
     related: ['reactive-covers', 'dull-and-shiny', 'polish-and-compound'],
     figure: (
         <Bars

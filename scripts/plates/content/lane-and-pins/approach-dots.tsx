@@ -15,8 +15,8 @@ export const plate: PlateSource = {
         dot marks board 20 in both, for either hand.
 
         Trouble starts when a stance is remembered by counting from the end. "Second dot" is board 15 on the first approach and
-        board 10 on the other, a five-board error before the ball has been picked up. Distance has the same catch: rows usually
-        sit at the foul line and near 12 and 15 ft behind it, but their exact places vary from one building to the next.`,
+        board 10 on the other, a five-board error before the ball has been picked up. Distance has the same catch: one row usually
+        lies by the foul line and two more roughly 12 and 15 ft back, but their exact places vary from one building to the next.`,
     description: `Two approaches side by side. Both have a center dot on board 20, but the end dot is board 10 in the five-dot
         rows and board 5 in the seven-dot rows.`,
     related: ['feet-board', 'guide-dots', 'board-numbering'],

@@ -16,8 +16,8 @@ export const plate: PlateSource = {
         hardly anything could be read on it. Lane drawings therefore widen the boards, here about ninefold. Boards and distances
         survive the stretching, but angles do not: a ball that seems to turn a corner on paper may enter the pocket at just 4 to
         6 degrees.`,
-    description: `A widened lane marked with its 15 ft approach, 60 ft to the head pin, 62 ft 10 3/16 in to the pit and 41.5 in
-        width. Beside it the same lane at true scale is a thin sliver.`,
+    description: `A widened lane with its measurements: the approach is 15 ft long, the head pin 60 ft away, the pit 62 ft 10 3/16
+        in away and the surface 41.5 in wide. Beside it the same lane at true scale is a thin sliver.`,
     related: ['board-numbering', 'lane-zones', 'entry-angle'],
     figure: (
         <>

@@ -1,4 +1,5 @@
-import { BallPath, LanePlan, Patch, Stretch, TONES, TRACK_LINE } from '../../figures/lanePlan';
+import { BallPath, LanePlan, Patch, Stretch, TRACK_LINE } from '../../figures/lanePlan';
+import { TONES } from '../../kit';
 import type { PlateSource } from '../../plate';
 
 const ZONES = [

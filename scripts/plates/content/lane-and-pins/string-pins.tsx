@@ -1,6 +1,5 @@
-import { sin, trace } from '../../figures/ballFace';
 import { LaneBed, PIN_HEIGHT_INCHES, StandingPin } from '../../figures/sideView';
-import { Caption, Comparison, INK, Label, Stroke, type Point } from '../../kit';
+import { Caption, Comparison, INK, Label, sin, Stroke, trace, type Point } from '../../kit';
 import type { PlateSource } from '../../plate';
 
 const MACHINES = [

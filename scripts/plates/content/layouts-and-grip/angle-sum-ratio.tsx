@@ -11,17 +11,16 @@ const LAYOUTS = [
 
 export const plate: PlateSource = {
     title: 'Angle Sum and Angle Ratio',
-    body: `
-        The two angles of a dual angle layout are often read together. Their sum, the whole length of each bar, suggests how long
-        the ball takes to reach its roll. Sums typically run from about 30 to 160 degrees, so the 60 at the top is a quick layout
-        and the 140 at the bottom a slow one.
+    body: `The two angles of a dual angle layout are often read together. Their sum, the whole length of each bar, suggests how
+        long the ball takes to reach its roll. Sums typically run from about 30 to 160 degrees, so the 60 at the top is a quick
+        layout and the 140 at the bottom a slow one.
 
         The middle bars both total 100 and spend it differently. With 65 + 35, the larger drilling angle points to more skid and
         the smaller VAL angle to a short, quick hook. With 35 + 65, the ball tends to start sooner and curve for longer. The
         numbers mean the same for either hand. They are a rule of thumb, and degrees do not convert to feet: cover, surface and
         oil can each outweigh them.`,
-    description:
-        'Four stacked bars of drilling angle plus VAL angle: 30 and 30, 65 and 35, 35 and 65, and 70 and 70. The middle two are equally long but divided differently.',
+    description: `Four stacked bars of drilling angle plus VAL angle: 30 and 30, 65 and 35, 35 and 65, and 70 and 70. The middle
+        two are equally long but divided differently.`,
     related: ['dual-angle-notation', 'drilling-angle', 'val-angle', 'skid-hook-roll'],
     figure: (
         <Bars

@@ -1,6 +1,6 @@
 import { DEGREES_PER_INCH, Mark, PIN_OUT_INCHES } from '../../figures/ballFace';
-import { BallSection, circleArc, Diameter } from '../../figures/ballSection';
-import { Callout, Disc, INK, Label, polar, shift, Stroke, type Point } from '../../kit';
+import { BallSection, Diameter } from '../../figures/ballSection';
+import { Callout, circleArc, Disc, INK, Label, polar, shift, Stroke, type Point } from '../../kit';
 import type { PlateSource } from '../../plate';
 
 const ball = { centre: [134, 184], radius: 122 } as const;
@@ -21,8 +21,8 @@ export const plate: PlateSource = {
         Both figures are usually printed on the box, and both vary between balls of one model. They tell a driller which layouts
         will keep that ball within the balance limits. A 3 inch pin is easily mistaken for a 3 inch pin-to-PAP distance, but it
         was fixed at the factory and involves no bowler at all.`,
-    description: `A cutaway ball with an off-center core. One line runs along the core to the pin, another through the center of
-        mass to the CG mark, and the arc between them is 3 inches.`,
+    description: `A cutaway ball with an off-center core. The pin tops the core and the CG mark sits over the
+        center of mass, 3 inches away across the surface.`,
     related: ['ball-markings', 'static-weights', 'pin-to-pap'],
     figure: (
         <>

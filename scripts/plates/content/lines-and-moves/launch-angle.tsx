@@ -10,8 +10,8 @@ const RAYS = [
 export const plate: PlateSource = {
     title: 'Launch Angle in Boards and Degrees',
     body: `Launch angle is the direction in which the ball sets off, and it can be read as the boards between laydown and target.
-        All three example shots cross 12 at the arrows. Laid down on 12, the ball runs parallel to the boards. From 14 it heads
-        outward at 0.7 degrees, and from 16 at 1.4 degrees.
+        All three example shots cross 12 at the arrows, counted from either hand's own gutter. Laid down on 12, the ball runs
+        parallel to the boards. From 14 it heads outward at 0.7 degrees, and from 16 at 1.4 degrees.
 
         Angles that small are hard to see at the foul line, but the lane is long. Carried straight on to 42 ft, the three are on
         12, 8.4 and 4.8, so each board of laydown has become 1.8 boards the other way. A shot can hit its arrow exactly and still

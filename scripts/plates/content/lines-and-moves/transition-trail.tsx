@@ -37,17 +37,16 @@ const TRAILS: { name: string; color: string; steps: Point[] }[] = [
 
 export const plate: PlateSource = {
     title: 'A Night of Moves on One Chart',
-    body: `
-        Plotted frame by frame, a night's moves become a staircase. This example opens with the feet on 22 and the target on 12. A
-        2-and-1 comes in frame 8, another in frame 15 and a 3-and-2 in frame 24, finishing on 29 and 16. The feet have traveled
-        seven boards and the target four, yet the breakpoint has crept only from 8 to 9. Higher means farther inside for either
-        hand.
+    body: `Plotted frame by frame, a night's moves become a staircase. This example opens with the feet on 22 and the target on
+        12. A 2-and-1 comes in frame 8, another in frame 15 and a 3-and-2 in frame 24, finishing on 29 and 16. The feet have
+        traveled seven boards and the target four, yet the breakpoint has crept only from 8 to 9. Higher means farther inside for
+        either hand.
 
         The length of each tread is the pace of transition: here, a move every seven to nine frames. Short treads one week and
         long ones the next say that the lanes changed at different rates, even if both series came to the same total. The chart
         records when the bowler reacted, though, which may be several frames after the lane changed.`,
-    description:
-        'Three step lines across 30 frames. Feet climb from board 22 to 29 and the target from 12 to 16, changing at frames 8, 15 and 24, while the breakpoint rises only from 8 to 9.',
+    description: `Three step lines across 30 frames. Feet climb from board 22 to 29 and the target from 12 to 16, changing at
+        frames 8, 15 and 24, while the breakpoint rises only from 8 to 9.`,
     related: ['two-and-one-move', 'larger-moves', 'oil-breakdown', 'lane-pair'],
     figure: (
         <Graph

@@ -8,7 +8,7 @@ export const plate: PlateSource = {
     title: 'A Line in Three Numbers',
     body: `Three boards describe a shot well enough to find it again next week: where the bowler stood, where the ball crossed
         the arrows, and how far out it went before turning back. The example reads 22 / 12 / 8, with the breakpoint about 42 ft
-        down the lane. All three count from the gutter on the bowling-hand side, so a left-hander's mirror image of this shot is
+        down the lane. All three count from the bowler's own gutter, so a left-hander's mirror image of this shot is
         written the same way.
 
         "I was playing 12" leaves most of that out. A ball can cross 12 running parallel to the boards or heading sharply for the

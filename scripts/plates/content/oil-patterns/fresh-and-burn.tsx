@@ -7,8 +7,7 @@ const GAMES = cells({ from: 0.5, to: 12.5, color: INK.sky });
 
 export const plate: PlateSource = {
     title: 'Fresh Squads and Burn Squads',
-    body: `
-        Two squads can bowl the same pattern on the same day and face quite different lanes. In this example the machine runs
+    body: `Two squads can bowl the same pattern on the same day and face quite different lanes. In this example the machine runs
         before squad A, which bowls games 1 to 4 on fresh oil. Squad B follows for games 5 to 8 with no oiling in between; bowlers
         call that the burn. The lanes are then oiled again, and squad C starts fresh.
 
@@ -16,8 +15,8 @@ export const plate: PlateSource = {
         which usually means earlier hook. How much earlier depends on who played where, so the left side may be barely touched
         after a mostly right-handed squad. A pattern sheet is true only at the first ball, and scores on it compare fairly only
         when the play and time since oiling are known.`,
-    description:
-        'A timeline of twelve games. Oil in the track steps down through squads A and B, then returns to full when the lanes are oiled again for squad C.',
+    description: `A timeline of twelve games. Oil in the track steps down through squads A and B, then returns to full when the
+        lanes are oiled again for squad C.`,
     related: ['oil-breakdown', 'carrydown', 'pattern-sheet', 'left-right-traffic'],
     figure: (
         <Timeline

@@ -11,17 +11,16 @@ const STEPPED: Point[] = [
 
 export const plate: PlateSource = {
     title: 'Taper From Front to Back',
-    body: `
-        Taper is the way oil thins out on its way down the lane. Both example patterns here start with the same amount at the foul
-        line and finish at 40 feet, so a sheet would give them the same length. The amber one has faded to almost nothing by then.
-        The blue one is still heavy when it stops.
+    body: `Taper is the way oil thins out on its way down the lane. Both example patterns here start with the same amount at the
+        foul line and finish at 40 feet, so a sheet would give them the same length. The amber one has faded to almost nothing by
+        then. The blue one is still heavy when it stops.
 
         On the fading pattern, friction arrives a little at a time and the ball tends to begin a smooth curve before the oil is
         gone. On the stepped one it skids to the edge and meets the dry lane all at once, which usually makes the turn later and
         sharper. A chart of oil across the boards shows none of this, and the taper in the middle of a lane can differ from the
         taper near either gutter.`,
-    description:
-        'A graph of oil against distance for two 40-foot patterns. One slopes steadily down to nothing; the other stays high and drops in a single step.',
+    description: `A graph of oil against distance for two 40-foot patterns. One slopes steadily down to nothing; the other stays
+        high and drops in a single step.`,
     related: ['pattern-length', 'loads-and-buff', 'arc-and-flip'],
     figure: (
         <Graph

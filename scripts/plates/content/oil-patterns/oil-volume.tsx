@@ -5,8 +5,8 @@ import type { PlateSource } from '../../plate';
 
 export const plate: PlateSource = {
     title: 'Oil Volume Is Not Oil Length',
-    body: `All the oil on a lane would fit in a tablespoon or two. Volume is that total in milliliters: about 18 to 22 is an
-        everyday amount, and 26 counts as medium. The two example profiles cut across the lane, one bar to a board. They share a
+    body: `All the oil on a lane would fit in a tablespoon or two. Volume is that total in milliliters: an ordinary night has
+        roughly 18 to 22, while 26 counts as medium. The two example profiles cut across the lane, one bar to a board. They share a
         shape, a ratio and a 40 ft length, but every bar of the 30 mL pattern stands one and a half times as tall as its partner
         at 20 mL.
 

@@ -6,17 +6,16 @@ const exitBoard = (feet: number): number => feet - 31;
 
 export const plate: PlateSource = {
     title: 'The Rule of 31',
-    body: `
-        Take 31 from a pattern's length in feet, and what remains is a rough board for the ball to be on as it leaves the oil. A
-        36-foot pattern gives board 5, 40 feet gives 9 and 44 feet gives 13. The line rises because longer oil leaves less dry
+    body: `Take 31 from a pattern's length in feet, and what remains is a rough board for the ball to be on as it leaves the oil.
+        A 36-foot pattern gives board 5, 40 feet gives 9 and 44 feet gives 13. The line rises because longer oil leaves less dry
         lane in which to hook back. Boards count from the right gutter for a right-hander and from the left for a left-hander, so
         the arithmetic is the same for both.
 
         The band around the line stands for everything the rule leaves out: ratio, volume, the lane surface and the games already
         bowled. It also fails at the extremes, pointing off the lane below 32 feet and inside the pocket above 48. Its answer is
         an exit point far down the lane, which is easily mistaken for a target at the arrows.`,
-    description:
-        'A straight line in a soft band rises with pattern length. Marked points show board 5 at 36 feet, board 9 at 40 feet and board 13 at 44 feet.',
+    description: `A straight line in a soft band rises with pattern length. Marked points show board 5 at 36 feet, board 9 at 40
+        feet and board 13 at 44 feet.`,
     related: ['breakpoint-and-exit', 'pattern-length', 'short-patterns', 'long-patterns'],
     figure: (
         <Graph

@@ -8,8 +8,7 @@ const BOARDS = [9, 10, 11, 12, 13, 14, 15, 16, 17];
 
 export const plate: PlateSource = {
     title: 'Measuring Accuracy at the Arrows',
-    body: `
-        A miss at the arrows has two parts, and a tally pulls them apart. In this example 20 shots were aimed at board 12, and
+    body: `A miss at the arrows has two parts, and a tally pulls them apart. In this example 20 shots were aimed at board 12, and
         each ball is stacked on the board it really crossed. The pile centers on 13, so there is a steady offset of one board to
         the inside. Around that center the shots scatter two boards each way, with 16 of the 20 within one.
 
@@ -17,8 +16,8 @@ export const plate: PlateSource = {
         part, since a forgiving pattern can return all of these shots to the pocket. The boards are drawn as a right-hander sees
         them; for a left-hander the picture is mirrored and the numbers stay. A tally is only as exact as the eye that read the
         boards.`,
-    description:
-        'Twenty balls stacked on lane boards 11 to 15 in piles of 2, 4, 8, 4 and 2. The target is marked on board 12 and the mean one board inside, on 13.',
+    description: `Twenty balls stacked on lane boards 11 to 15 in piles of 2, 4, 8, 4 and 2. The target is marked on board 12 and
+        the mean one board inside, on 13.`,
     related: ['target-arrows', 'approach-drift', 'target-distance', 'board-numbering'],
     figure: (
         <Graph

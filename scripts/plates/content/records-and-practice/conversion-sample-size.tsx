@@ -13,17 +13,16 @@ function wilsonPercents(tries: number): { from: number; to: number } {
 
 export const plate: PlateSource = {
     title: 'Reading a Conversion Percentage',
-    body: `
-        All four of these records read 80 percent, the white mark, but they are far from equally convincing. Each bar covers the
-        long-run rates that could reasonably have produced the record. Four spares in five tries fits anything from 38 to 96
+    body: `All four of these records read 80 percent, the white mark, but they are far from equally convincing. Each bar covers
+        the long-run rates that could reasonably have produced the record. Four spares in five tries fits anything from 38 to 96
         percent. Eight of ten narrows that to 49 to 94, and 24 of 30 to 63 to 90. Even after a hundred attempts it runs from 71 to
         87.
 
         With five tries, a single miss moves the figure by 20 points, so a rare leave can look mastered one month and hopeless the
         next by luck alone. The bars are 95 percent Wilson intervals. They stretch farther to the left because a rate has plenty
         of room below 80 and little above it.`,
-    description:
-        'Four range bars around a mark at 80 percent: 38 to 96 for 4 of 5, 49 to 94 for 8 of 10, 63 to 90 for 24 of 30, and 71 to 87 for 80 of 100.',
+    description: `Four range bars around a mark at 80 percent: 38 to 96 for 4 of 5, 49 to 94 for 8 of 10, 63 to 90 for 24 of 30,
+        and 71 to 87 for 80 of 100.`,
     related: ['costliest-leaves', 'average-sample-size', 'strike-percentage'],
     figure: (
         <Bars

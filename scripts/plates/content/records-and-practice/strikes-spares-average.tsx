@@ -9,16 +9,15 @@ const MODELS = [
 
 export const plate: PlateSource = {
     title: 'How Strikes and Spares Build an Average',
-    body: `
-        There is more than one way to build the same average. The lower curve is a model bowler who makes 60 percent of spares,
+    body: `There is more than one way to build the same average. The lower curve is a model bowler who makes 60 percent of spares,
         rising from 174 to 215 as the strike rate goes from 30 to 60 percent. The upper one makes 90 percent and rises from 196 to
         229. The good spare shooter striking half the time averages 216, level with the poor one striking 60 percent of the time.
 
         The curves draw together toward the right. Better sparing is worth 22 pins at the low end and 14 at the high end, because
         more strikes leave fewer spares to shoot. The model treats every shot as independent and gives nine pins to each first
         ball that fails to strike, so it runs higher than real scores. Its comparisons are more reliable than its totals.`,
-    description:
-        'Two rising curves of model average against strike rate. With 90 percent spares the average goes from 196 to 229; with 60 percent, from 174 to 215. The gap narrows as strikes increase.',
+    description: `Two rising curves of model average against strike rate. With 90 percent spares the average goes from 196 to 229;
+        with 60 percent, from 174 to 215. The gap narrows as strikes increase.`,
     related: ['cost-of-an-open', 'stringing-strikes', 'strike-percentage'],
     figure: (
         <Graph

@@ -8,16 +8,15 @@ const COMPOSITE = (195 * 90 + 183 * 30) / 120;
 
 export const plate: PlateSource = {
     title: 'Highest, Composite and Entering Averages',
-    body: `
-        A bowler in two leagues has more than one average. In this example, league A is 195 for 90 games and league B is 183 for
-        30, so the highest average is 195. The composite puts all the pins together, 23,040, and divides by all 120 games to get
-        192. The columns are as wide as their game counts, which shows why the dashed line sits nearer league A.
+    body: `A bowler in two leagues has more than one average. In this example, league A is 195 for 90 games and league B is 183
+        for 30, so the highest average is 195. The composite puts all the pins together, 23,040, and divides by all 120 games to
+        get 192. The columns are as wide as their game counts, which shows why the dashed line sits nearer league A.
 
         Splitting the difference between 195 and 183 gives 189, a common mistake that treats a short league as equal to a long
         one. The entering average is whichever figure a league or tournament asks for in its rules. A recognized average takes at
         least 21 games, or 12 for youth, and sport or challenge averages are converted upward for standard events.`,
-    description:
-        'A wide column for league A, 195 over 90 games, beside a narrow one for league B, 183 over 30. A dashed line at the composite of 192 lies nearer the top of the wide column.',
+    description: `A wide column for league A, 195 over 90 games, beside a narrow one for league B, 183 over 30. A dashed line at
+        the composite of 192 lies nearer the top of the wide column.`,
     related: ['league-average', 'handicap', 'condition-classes'],
     figure: (
         <Graph

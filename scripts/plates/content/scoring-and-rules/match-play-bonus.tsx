@@ -11,16 +11,15 @@ const { format } = new Intl.NumberFormat('en-US');
 
 export const plate: PlateSource = {
     title: 'Match Play and Bonus Pins',
-    body: `
-        In round-robin match play, each game is also a head-to-head match, commonly worth 30 bonus pins for a win and 15 for a
+    body: `In round-robin match play, each game is also a head-to-head match, commonly worth 30 bonus pins for a win and 15 for a
         tie. The columns show two example bowlers after eight games. Bowler A knocked down 1,680 pins and won three matches, for
         1,770. Bowler B knocked down 60 fewer but won six, and leads with 1,800.
 
         Only the blue part of each column was bowled. A averaged 210 and B 202.5, while dividing B's standings total by eight
         would suggest 225. Bonus pins decide places in the event and stay out of an average. Plus-and-minus figures posted during
         match play usually include them, which is why those numbers climb so much faster than in qualifying.`,
-    description:
-        'Two stacked columns. Bowler A has 1,680 pins and three 30-pin blocks for 1,770; bowler B has 1,620 pins and six blocks for 1,800.',
+    description: `Two stacked columns. Bowler A has 1,680 pins and three 30-pin blocks for 1,770; bowler B has 1,620 pins and six
+        blocks for 1,800.`,
     related: ['over-and-under', 'stepladder-finals', 'league-average'],
     figure: (
         <Columns

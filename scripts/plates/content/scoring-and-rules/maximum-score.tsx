@@ -6,7 +6,7 @@ const GAME = 'X X 9/ X 81 X X X X XXX';
 export const plate: PlateSource = {
     title: 'Working Out the Maximum Left',
     body: `No frame can be worth more than 30, which makes the best possible finish quick to work out. After an open frame every
-        bonus has been settled, so the ceiling is the running score plus 30 for each frame still to come.
+        bonus has been settled, so adding 30 for every unplayed frame to the total gives the ceiling.
 
         The example stands at 97 after an open fifth. The dark frames fill the rest with strikes, adding 150 for a maximum of
         247. That takes seven strikes, since the tenth needs three. The shortcut changes when the latest frame is a mark,

@@ -12,16 +12,15 @@ const SIDES = ['above', 'right', 'above', 'below', 'below', 'above'] as const;
 
 export const plate: PlateSource = {
     title: 'Plus and Minus on a Standings Sheet',
-    body: `
-        Tournament standings usually treat 200 a game as par and list each bowler by the running distance from it. In the example,
-        an opening 215 is +15. A 188 gives back 12, leaving +3, and a 234 lifts the total to +37. Games of 179, 201 and 223 bring
-        it to +16, +17 and finally +40. The line climbs after any game above 200 and falls after any below.
+    body: `Tournament standings usually treat 200 a game as par and list each bowler by the running distance from it. In the
+        example, an opening 215 is +15. A 188 gives back 12, leaving +3, and a 234 lifts the total to +37. Games of 179, 201 and
+        223 bring it to +16, +17 and finally +40. The line climbs after any game above 200 and falls after any below.
 
         To recover the pinfall, multiply the games by 200 and add the figure: six games at +40 is 1,240 pins, and −40 would be
         1,160. Unlike golf, plus is good. The number is a total for the whole block, so +40 here is an average a little under 207.
         It says nothing about the cut, which can fall on either side of zero.`,
-    description:
-        'A line of running totals above a zero line marked par. After games of 215, 188, 234, 179, 201 and 223 it reads plus 15, 3, 37, 16, 17 and 40.',
+    description: `A line of running totals above a zero line marked par. After games of 215, 188, 234, 179, 201 and 223 it reads
+        plus 15, 3, 37, 16, 17 and 40.`,
     related: ['match-play-bonus', 'league-average', 'stepladder-finals'],
     figure: (
         <Graph

@@ -11,18 +11,16 @@ const BARRED = [
 
 export const plate: PlateSource = {
     title: 'Sanding and Cleaning in Competition',
-    body: `
-        The dividing moment is the first ball that counts for score. Before it, a ball may be sanded, polished or cleaned,
+    body: `The dividing moment is the first ball that counts for score. Before it, a ball may be sanded, polished or cleaned,
         provided any sanding or polishing treats the whole surface alike. From then until the competition ends, USBC rules as of
-        2025-26 allow no abrasive and no liquid, and no powder, rosin or marker on the cover. Only the dry towel's bar runs
-        unbroken.
+        2025-26 keep abrasives, liquids, markers, rosin and powder off the cover. Only the dry towel's bar runs unbroken.
 
         The breaks between games are inside the barred stretch, which often surprises league bowlers. A ball treated during it is
         out for the rest of that competition. There is one exception: a stubborn mark may be removed with an approved cleaner if
         an official agrees first. Liquid cleaner was permitted during play until August 2019, so older advice may say otherwise,
         and an event can add limits of its own.`,
-    description:
-        "A timeline of before, three games and after. Bars for abrasives and liquid cleaner are barred from the first ball for score to the end of play; the dry towel's bar runs throughout.",
+    description: `A timeline of before, three games and after. Bars for abrasives and liquid cleaner are barred from the first
+        ball for score to the end of play; the dry towel's bar runs throughout.`,
     related: ['wiping-and-cleaning', 'sanding-sides', 'cover-hardness'],
     figure: (
         <Timeline

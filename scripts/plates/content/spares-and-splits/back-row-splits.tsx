@@ -22,7 +22,7 @@ export const plate: PlateSource = {
                 balls={[{ at: sending(10, 7), ghost: true }]}
                 flights={[flight(10, 7)]}
                 tags={[
-                    { at: [0, -27], text: '90° cut', tone: 'pin' },
+                    { at: [0, -27], text: '90° cut', tone: 'blue' },
                     { at: [22, -22], text: 'Over the gutter' },
                 ]}
                 notes={[{ text: '7-10', note: 'the ball would have to be off the lane' }]}
@@ -32,7 +32,7 @@ export const plate: PlateSource = {
                 standing={[8, 10]}
                 balls={[{ at: sending(8, 10), ghost: true, entry: 0 }]}
                 flights={[flight(8, 10)]}
-                tags={[{ at: [6, -27], text: '90° cut', tone: 'pin' }]}
+                tags={[{ at: [6, -27], text: '90° cut', tone: 'blue' }]}
                 notes={[{ text: '8-10', note: 'room for the ball, but almost no push' }]}
             />
         </>

@@ -32,7 +32,7 @@ export const plate: PlateSource = {
             ]}
             flights={[flight(2, 4)]}
             tags={[
-                { at: [-15.6, -13], text: '2 takes 4', tone: 'pin' },
+                { at: [-15.6, -13], text: '2 takes 4', tone: 'blue' },
                 { at: [10.4, -4.2], text: 'Ball takes 5 and 8' },
                 { at: [5, -31.2], to: shift(spot(8), PIN_RADIUS, 0), text: 'Sleeper', tone: 'plain' },
             ]}

@@ -7,7 +7,7 @@ export const plate: PlateSource = {
         viewed from the approach are really 12 inches apart.
 
         On the left, a ball near board 6 arrives between the 6 and 10 and reaches both. For a straight ball that window is about
-        7.4 inches wide. On the right, the ball meets the 6 full, near board 9, while hooking away from the corner. The 6 goes
+        7.4 inches wide. On the right, a ball curving away from the corner hits the 6 squarely, at about board 9. The 6 goes
         straight back, the ball goes left, and nothing reaches the 10. A left-hander chops the 4 off the 7 in the same way. The
         most solid-looking hit on the front pin is the one at the edge of the window.`,
     description: `The 6-10 twice. A ball on board 6 takes both pins. A ball hooking in on board 9 drives the 6 straight back and
@@ -19,10 +19,10 @@ export const plate: PlateSource = {
             <PinDeck
                 view={half('left', [12, -35.6], 7.6)}
                 standing={[6, 10]}
-                bands={[{ boards: windowFor(6, 10), tone: 'good' }]}
-                balls={[{ at: touching(6, 6), entry: 0, onward: [[17.4, -28]], tone: 'good' }]}
-                tags={[{ at: onBoard(6, -5), text: 'Board 6', tone: 'good' }]}
-                notes={[{ text: 'Covered', note: 'the ball reaches both', tone: 'good' }]}
+                bands={[{ boards: windowFor(6, 10), tone: 'green' }]}
+                balls={[{ at: touching(6, 6), entry: 0, onward: [[17.4, -28]], tone: 'green' }]}
+                tags={[{ at: onBoard(6, -5), text: 'Board 6', tone: 'green' }]}
+                notes={[{ text: 'Covered', note: 'the ball reaches both', tone: 'green' }]}
             />
             <PinDeck
                 view={half('right', [12, -35.6], 7.6)}

@@ -25,9 +25,8 @@ export const plate: PlateSource = {
                     at: touching(1, 16),
                     entry: 2,
                     onward: [
-                        [8, -4],
-                        [9.2, -14],
-                        [8, -27.6],
+                        [6.4, -3.7],
+                        [8.4, -27.8],
                     ],
                 },
             ]}
@@ -39,11 +38,11 @@ export const plate: PlateSource = {
                         [1.2, -17.4],
                     ],
                     dashed: true,
-                    tone: 'good',
+                    tone: 'green',
                 },
             ]}
             tags={[
-                { at: [-7.6, -14.4], text: 'Strike path', tone: 'good' },
+                { at: [-7.6, -14.4], text: 'Strike path', tone: 'green' },
                 { at: [19, -14.4], text: 'Turned aside' },
             ]}
             notes={[{ text: 'The ball never reaches the 5', note: 'the same pin for either hand' }]}

@@ -10,8 +10,8 @@ export const plate: PlateSource = {
         That lazy 6 is the signature of a flat, or weak, 10. A left-hander sees the 4 do the same in front of the 7. It usually
         means the ball reached the pocket with too little drive, but it does not say why: a ball still skidding and one that
         finished hooking early can both hit this way.`,
-    description: `The 10 stands after a pocket hit. The ball deflects right, the 3 goes almost straight back, and the 6 slides
-        into the gutter in front of the 10.`,
+    description: `The 10 stands after a pocket hit. The ball deflects right, the 3 barely moves sideways, and the 6 topples
+        short of the corner, off the deck.`,
     related: ['ringing-ten', 'corner-pins', 'roll-out', 'ball-deflection'],
     figure: (
         <PinDeck
@@ -22,8 +22,8 @@ export const plate: PlateSource = {
             balls={[{ at: POCKET, entry: 3, onward: [[5.6, -6.6]] }]}
             flights={[flight(3, [7.6, -27]), flight(6, [26, -26])]}
             tags={[
-                { at: [-7.4, -16], text: '3 goes straight back', tone: 'pin' },
-                { at: [21, -15], text: '6 falls short', tone: 'pin' },
+                { at: [-7.4, -16], text: '3 goes straight back', tone: 'blue' },
+                { at: [21, -15], text: '6 falls short', tone: 'blue' },
                 { at: [15.5, -2], text: 'Ball deflects' },
             ]}
             notes={[{ text: 'Too little drive', note: 'the 6 lies down in the gutter' }]}

@@ -24,8 +24,8 @@ export const plate: PlateSource = {
             flights={[flight(1, [-2.6, -16]), flight(2, [-26, -18])]}
             tags={[
                 { at: [12, 6.6], text: 'Board 19' },
-                { at: [12.6, -14.6], text: 'Head pin too straight', tone: 'pin' },
-                { at: [-18, -5.6], text: '2 passes in front', tone: 'pin' },
+                { at: [12.6, -14.6], text: 'Head pin too straight', tone: 'blue' },
+                { at: [-18, -5.6], text: '2 passes in front', tone: 'blue' },
             ]}
             notes={[{ text: 'Slightly high', note: 'about 1.5 boards past flush' }]}
             twin="left-hander"

@@ -18,7 +18,7 @@ export const plate: PlateSource = {
     leaves: ['2-4-5', '3-5-6'],
     figure: (
         <PinDeck
-            view={closeUp([0, -35], 7)}
+            view={closeUp([0, -35], 6.7)}
             standing={[2, 4, 5]}
             focus={[2]}
             bands={[{ boards: [boardAt([-3, 0]), boardAt([-9, 0])] }]}
@@ -28,7 +28,7 @@ export const plate: PlateSource = {
             ])}
             tags={[
                 { at: [-6, -5.6], text: 'Key pin' },
-                ...COLUMNS.map((pins) => ({ at: [spot(pins[0])[0], -0.6], text: pins.join(', '), tone: 'plain' }) as const),
+                ...COLUMNS.map((pins) => ({ at: [spot(pins[0])[0], 0], text: pins.join(', '), tone: 'plain' }) as const),
             ]}
             notes={[{ text: '2-4-5 goes with the 2', note: 'one of seven columns' }]}
             twin="left-hander"

@@ -22,7 +22,7 @@ export const plate: PlateSource = {
             balls={[{ at: POCKET, entry: 6, onward: STRIKE_PATH.slice(0, 3) }]}
             flights={[flight(3, 6), flight(6, [WALL_X, -32], [14, -37.4])]}
             tags={[
-                { at: [22, -15], text: '6 flies past', tone: 'pin' },
+                { at: [22, -15], text: '6 flies past', tone: 'blue' },
                 { at: [-7, -15.4], text: 'Ball drives' },
             ]}
             notes={[{ text: 'A hard hit, a near miss', note: 'the 6 wraps around the 10' }]}

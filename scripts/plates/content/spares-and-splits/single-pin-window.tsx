@@ -22,10 +22,10 @@ export const plate: PlateSource = {
             standing={[5]}
             bands={[{ boards: edges }]}
             balls={edges.map((board) => ({ at: onBoard(board, spot(5)[1]), entry: 0 }))}
-            spans={[{ from: onBoard(edges[0], -14), to: onBoard(edges[1], -14) }]}
+            spans={[{ from: onBoard(edges[0], -15.2), to: onBoard(edges[1], -15.2) }]}
             tags={[
-                { at: [0, -14], text: '13.4 in' },
-                ...edges.map((board) => ({ at: onBoard(board, -10.4), text: `Board ${board.toFixed(1)}`, tone: 'plain' as const })),
+                { at: [0, -15.2], text: '13.4 in' },
+                ...edges.map((board) => ({ at: onBoard(board, -12.9), text: `Board ${board.toFixed(1)}`, tone: 'plain' as const })),
             ]}
             notes={[{ text: 'A target 12.6 boards wide', note: 'one pin width plus one ball width' }]}
         />

@@ -24,7 +24,7 @@ export const plate: PlateSource = {
             onward={[[18.6, -28]]}
             tags={[
                 { at: [12, -6], text: 'Board 2.8' },
-                { at: [-8, -22.4], text: '30 in across', tone: 'pin' },
+                { at: [-8, -22.4], text: '30 in across', tone: 'blue' },
             ]}
             notes={[{ text: 'A graze beside the gutter', note: 'the 6 slides, the ball takes the 10' }]}
             twin="left-hander"

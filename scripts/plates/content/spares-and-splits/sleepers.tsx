@@ -4,13 +4,13 @@ import type { PlateSource } from '../../plate';
 
 export const plate: PlateSource = {
     title: 'Sleepers: 2-8 and 3-9',
-    body: `A sleeper is a pin hidden directly behind another, a pairing also called double wood. Light hits tend to leave the
-        2-8 for a right-hander and the 3-9 for a left-hander. Neither is a split, since both pins share one column.
+    body: `A sleeper is a pin hidden directly behind another, a pairing also called double wood. Light hits tend to leave the 2-8
+        for a right-hander and the 3-9 for a left-hander. Neither is a split, since both pins share one column.
 
         What the view from the approach conceals is depth. The 8 is 20.8 inches behind the 2, two full rows, and both stand on
-        board 25.6. The solid ball hits the 2 squarely and carries on through. The dashed ball catches it thin and glances away,
-        while the 2 flies off to the other side, so the 8 is passed on both flanks. Much of the window that would make a lone 2
-        pin takes only one of these.`,
+        board 25.6. The solid ball hits the 2 squarely and drives it straight back into the 8. The dashed ball catches it thin and
+        glances away, while the 2 flies off to the other side, so the 8 is passed on both flanks. Much of the window that would
+        make a lone 2 pin takes only one of these.`,
     description: `The 2 and 8 stand in line, 20.8 inches apart. A full hit carries straight through, while a dashed thin hit
         glances off to the right.`,
     related: ['bucket', 'three-six-nine-ten', 'split-definition', 'single-pin-window'],

@@ -22,7 +22,7 @@ export const plate: PlateSource = {
             standing={[3, 6, 9, 10]}
             focus={[9]}
             balls={[
-                { at: sending(3, 9), ghost: true, tone: 'pin', onward: [[6, -28]] },
+                { at: sending(3, 9), ghost: true, tone: 'blue', onward: [[6, -28]] },
                 {
                     at: touching(3, 11.5),
                     ghost: true,
@@ -33,7 +33,7 @@ export const plate: PlateSource = {
                 },
             ]}
             tags={[
-                { at: [-6.6, -3.7], text: 'Full for the 9', tone: 'pin' },
+                { at: [-6.6, -3.7], text: 'Full for the 9', tone: 'blue' },
                 { at: [19.6, -4.4], text: 'Thin for 10' },
                 { at: [-4.6, -31.2], to: shift(spot(9), -PIN_RADIUS, 0), text: 'Hidden', tone: 'plain' },
             ]}

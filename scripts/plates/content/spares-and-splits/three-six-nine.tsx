@@ -10,8 +10,8 @@ export const plate: PlateSource = {
         and 10. A left-hander moves outside for the 3, 6 and 10 instead.
 
         The paths are schematic. One step is worth anywhere from 4.5 to 9 boards at the pins, depending on the walk, and each
-        line crosses different oil. A single pin's wide window absorbs much of that error. Many bowlers work the near side from a
-        separate corner-pin line.`,
+        line crosses different oil. A single pin's wide window absorbs much of that error. For spares on their own side, many
+        bowlers count from their corner-pin stance instead.`,
     description: `Four stances three boards apart send four paths through one target. They end at the pocket and at the 2, 4 and
         7 pins.`,
     related: ['two-four-six', 'key-pin', 'feet-only-move', 'single-pin-window'],

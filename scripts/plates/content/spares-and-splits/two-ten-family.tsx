@@ -11,7 +11,7 @@ export const plate: PlateSource = {
         than the 2-10 does. The 8 is behind the 2, and this hit sends the pin to one side of it and the ball to the other. That
         makes the 2-8-10 far harder, although both leaves are a seven count. For a left-hander the family is the 3-7, the
         friendlier 3-6-7 and the stubborn 3-7-9.`,
-    description: `The 2 and 10 stand, with the 4 and 8 outlined. A ball on board 30.4 sends the 2 at 49 degrees to the 10, then
+    description: `The 2 and 10 stand; dashed rings mark the 4 and 8. The ball cuts the 2 at 49 degrees to the 10, then
         runs by the 4 and away from the 8.`,
     related: ['thin-cut-splits', 'washout', 'sleepers', 'six-seven-ten'],
     leaves: ['2-10', '2-4-10', '2-8-10', '3-7', '3-6-7', '3-7-9'],

@@ -1,7 +1,6 @@
-import { cos, trace } from '../../figures/ballFace';
 import { BallSection } from '../../figures/ballSection';
 import { acrossFingers } from '../../figures/gripSection';
-import { Callout, Caption, Card, INK, Label, polar, shift, Stroke } from '../../kit';
+import { Callout, Caption, Card, cos, INK, Label, polar, shift, Stroke, trace } from '../../kit';
 import type { PlateSource } from '../../plate';
 
 const ball = { centre: [180, 164], radius: 116 } as const;

@@ -10,8 +10,7 @@ const PADS = [
 
 export const plate: PlateSource = {
     title: 'What a Grit Number Means',
-    body: `
-        Grit numbers run backward from what they do: the lower the number, the larger the abrasive particles and the deeper the
+    body: `Grit numbers run backward from what they do: the lower the number, the larger the abrasive particles and the deeper the
         scratches. The four magnified slices go from 500, whose tall ridges reach through oil and start the hook sooner, to 4000,
         which is nearly smooth and skids farther.
 
@@ -19,8 +18,8 @@ export const plate: PlateSource = {
         microns at P500, 18 at P1000 and 10 at P2000. Going from 500 to 1000 doubles the grit, while 3500 to 4000 adds the same
         500 but only one seventh, a far smaller change. The number describes the pad. What it leaves on a ball also depends on
         time, pressure and wear.`,
-    description:
-        'Four magnified slices of cover labeled 500, 1000, 2000 and 4000 grit. The scratches become shallower and closer together from each to the next.',
+    description: `Four magnified slices of cover labeled 500, 1000, 2000 and 4000 grit. The scratches become shallower and closer
+        together from each to the next.`,
     related: ['dull-and-shiny', 'grit-scales', 'pad-versus-finish'],
     figure: <SurfaceProfile strips={PADS.map(({ grit, note }) => ({ name: `${grit} grit`, note, trace: sanded(grit) }))} />,
 };

@@ -12,16 +12,15 @@ const ink = (grit: number): string => (grit === 400 ? INK.amber : INK.text);
 
 export const plate: PlateSource = {
     title: 'P-Grade and US Grit Are Different Scales',
-    body: `
-        Abrasives are sold under two numbering systems. The P-grade scale puts a P before the number; the US scale, also called
+    body: `Abrasives are sold under two numbering systems. The P-grade scale puts a P before the number; the US scale, also called
         CAMI, uses the bare number. Up to about 240 they are close enough to swap. Beyond that the P numbers climb faster.
 
         The ruler lines them up by what does the cutting, the size of the particles. P400 is roughly US 320, P800 is US 400, P1000
         is US 500 and P1200 is US 600. The two amber labels show the trap: both say 400, yet one has particles of about 35 microns
         and the other about 22, so they leave different finishes. A surface record that gives only a number is ambiguous whenever
         pads and hardware-store sandpaper have both been used. The pairings are approximate.`,
-    description:
-        'A ruler of particle size with P grades on the left and US grits on the right: P400 and US 320 at 35 microns, P800 and US 400 at 22, P1000 and US 500 at 18, P1200 and US 600 at 15.',
+    description: `A ruler of particle size with P grades on the left and US grits on the right. From 35 microns down to 15, P400
+        faces US 320, P800 faces 400, P1000 faces 500 and P1200 faces 600.`,
     related: ['grit-numbers', 'pad-versus-finish', 'pad-sequence'],
     figure: (
         <Ruler

@@ -4,16 +4,16 @@ import type { PlateSource } from '../../plate';
 
 export const plate: PlateSource = {
     title: 'Lane Shine',
-    body: `
-        The lane is a mild abrasive, and every shot refinishes the ball a little. On a sanded ball it wears down the peaks until
-        the track turns glossy, the effect known as lane shine. The amber curve drops fastest at the start, while the peaks are
-        sharpest. A polished ball goes the other way, picking up scuffs that make it slightly rougher.
+    body: `The lane is a mild abrasive, and every shot refinishes the ball a little. On a sanded ball it wears down the peaks
+        until the track turns glossy, the effect known as lane shine. The amber curve drops fastest at the start, while the peaks
+        are sharpest. A polished ball goes the other way, picking up scuffs that make it slightly rougher.
 
         Given enough play the two finishes drift toward each other, so balls that began far apart can come to react alike. The
-        change can show within 7 to 14 games. The axes are unnumbered because no single settling grit has been established. A
-        logged grit is the last one applied, and it takes the count of games since then to say what the surface is like today.`,
-    description:
-        'Two curves of roughness against games. A sanded ball falls quickly and levels off, while a polished ball rises slightly toward it.',
+        change can show within 7 to 14 games. The axes are unnumbered because no single settling grit has been established. The
+        grit in a notebook dates from the last sanding, and it takes the count of games since then to say what the surface is like
+        today.`,
+    description: `Two curves of roughness against games. A sanded ball falls quickly and levels off, while a polished ball rises
+        slightly toward it.`,
     related: ['track-wear', 'service-intervals', 'dull-and-shiny'],
     figure: (
         <Graph

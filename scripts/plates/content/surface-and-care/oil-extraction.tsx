@@ -16,7 +16,7 @@ export const plate: PlateSource = {
 
         Extraction is often suggested at about 60 to 80 games, though advice ranges from 30 to 100, or simply once a season. It
         does nothing for a worn finish, which is a separate cause of lost hook, and plastic covers absorb no oil to remove.
-        Warmth is also the risk. Cover and core expand at different rates, so uneven or uncontrolled heat can crack a ball, and
+        Warmth is also the risk. Uneven or uncontrolled heat swells the cover and core unequally and can crack a ball, and
         no one temperature is established as safe for all of them.`,
     description: `Three slices of ball: a new cover with empty pores, a darkened cover with oil in its pores, and a warmed cover
         with droplets of oil leaving the surface.`,

@@ -6,16 +6,15 @@ const [BEFORE, AFTER, PAD] = [3000, 1650, 500];
 
 export const plate: PlateSource = {
     title: 'Pad Grit Is Not Measured Grit',
-    body: `
-        Touching a ball with a 500 pad does not make it a 500-grit ball. In one USBC trial, a ball that measured about 3000 was
+    body: `Touching a ball with a 500 pad does not make it a 500-grit ball. In one USBC trial, a ball that measured about 3000 was
         sanded by hand with a 500 pad and measured again. It read about 1650. On this ruler, where each doubling of grit takes the
         same space, the surface moved only about a third of the way toward the number on the pad.
 
         How far it goes depends on how long the pad is used, how hard it is pressed and what finish was there to begin with. The
         trial is a single result and gives no conversion for other balls or other hands. A logged grit is best understood as the
         name of the tool, and two entries match only if the method matched too.`,
-    description:
-        "A grit ruler with the ball's starting finish at about 3000, its measured result at about 1650 and the pad far below at 500. Brackets compare the change made with the distance remaining.",
+    description: `A grit ruler with the ball's starting finish at about 3000, its measured result at about 1650 and the pad far
+        below at 500. Brackets compare the change made with the distance remaining.`,
     related: ['grit-numbers', 'worn-pads', 'roughness-measures'],
     figure: (
         <Ruler

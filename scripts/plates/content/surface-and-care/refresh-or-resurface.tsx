@@ -10,17 +10,16 @@ const WORN = nicked(cutDown(sanded(500, 1.1), 13), [
 
 export const plate: PlateSource = {
     title: 'Refresh Versus Full Resurface',
-    body: `
-        The two jobs differ in how much cover comes off. This slice shows a worn track, with flattened peaks and a few deep nicks.
-        A refresh sands only to the upper line. That is enough to cut new texture and bring back much of the earlier reaction, but
-        the nicks are still there afterward.
+    body: `The two jobs differ in how much cover comes off. This slice shows a worn track, with flattened peaks and a few deep
+        nicks. A refresh sands only to the upper line. That is enough to cut new texture and bring back much of the earlier
+        reaction, but the nicks are still there afterward.
 
         A full resurface goes to the lower line, beneath the damage. It starts with a coarse abrasive, often near 360, and then
         works up through finer ones to the chosen finish. Care guides suggest a refresh about every 30 games and a resurface about
         every 60, though they vary widely. Both jobs can end on the same grit, so the final number does not tell which was done.
         Neither is meant to draw out oil that has soaked deeper in.`,
-    description:
-        'A magnified worn surface with three deep nicks. A shallow dashed line through the peaks is labeled refresh; a deep one below the nicks is labeled resurface.',
+    description: `A magnified worn surface with three deep nicks. A shallow dashed line through the peaks is labeled refresh; a
+        deep one below the nicks is labeled resurface.`,
     related: ['service-intervals', 'track-wear', 'pad-sequence', 'sanding-sides'],
     figure: (
         <SurfaceProfile

@@ -10,8 +10,7 @@ const MEAN_LINE = PEAKS + MEAN;
 
 export const plate: PlateSource = {
     title: 'Groove Depth and Groove Spacing',
-    body: `
-        A laboratory describes a ball's surface by tracing its grooves and taking two measurements. Ra stands for depth. A mean
+    body: `A laboratory describes a ball's surface by tracing its grooves and taking two measurements. Ra stands for depth. A mean
         line is drawn through the trace, and Ra is the average distance of the surface above or below that line, which makes it
         much smaller than the drop from a peak to a valley. RS is spacing, the average distance from one peak to the next.
 
@@ -19,8 +18,8 @@ export const plate: PlateSource = {
         number. That is why a few minutes of sanding can change a ball so much. Neither measure is a grit: grit belongs to the
         abrasive, and two covers finished with one pad can give different readings. The height of this trace is greatly
         exaggerated.`,
-    description:
-        'One magnified trace of peaks and valleys with a dashed mean line. A short upright dimension from the mean line is marked Ra, and the distance between two neighboring peaks is marked RS.',
+    description: `One magnified trace of peaks and valleys with a dashed mean line. A short upright dimension from the mean line
+        is marked Ra, and the distance between two neighboring peaks is marked RS.`,
     related: ['grit-numbers', 'pad-versus-finish', 'dull-and-shiny'],
     figure: (
         <SurfaceProfile headroom={PEAKS - 6} strips={[{ trace: COVER }]}>

@@ -1,6 +1,6 @@
 import { Axle } from '../../figures/ballAxis';
-import { BallFace, GRIP_CENTER, QUADRANT_INCHES, ring, scaled, spot, TOP, trace, viewBall } from '../../figures/ballFace';
-import { Badge, Caption, INK } from '../../kit';
+import { BallFace, GRIP_CENTER, QUADRANT_INCHES, ring, scaled, spot, TOP, viewBall } from '../../figures/ballFace';
+import { Badge, Caption, INK, trace } from '../../kit';
 import type { PlateSource } from '../../plate';
 
 const ball = viewBall([180, 160], 104, spot(2.9, 1.5));

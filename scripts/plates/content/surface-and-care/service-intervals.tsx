@@ -10,8 +10,7 @@ const REPEATED = [
 
 export const plate: PlateSource = {
     title: 'Typical Service Intervals',
-    body: `
-        A ball wears by the game, so care guides count games and ignore the calendar. Typical advice is a light touch-up of the
+    body: `A ball wears by the game, so care guides count games and ignore the calendar. Typical advice is a light touch-up of the
         surface about every 10 games and a fuller refresh about every 30. The heavy work falls in the amber band: a resurface near
         60 games and oil extraction often at 60 to 80.
 
@@ -19,8 +18,8 @@ export const plate: PlateSource = {
         a week the same point arrives in 5. Practice counts, and a ball that stays in the bag adds nothing. None of this is a
         rule. Makers differ enough that resurfacing advice runs from 30 to 80 games, and extraction from 30 to 100 or simply once
         a season.`,
-    description:
-        'A timeline from 0 to 90 games, also marked in weeks at three games a week. Touch-ups fall every 10 games, refreshes every 30, and a band for resurfacing and oil extraction spans 50 to 80.',
+    description: `A timeline from 0 to 90 games, also marked in weeks at three games a week. Touch-ups fall every 10 games,
+        refreshes every 30, and a band for resurfacing and oil extraction spans 50 to 80.`,
     related: ['refresh-or-resurface', 'oil-extraction', 'lane-shine'],
     figure: (
         <Bars

@@ -6,16 +6,15 @@ const GRAINS = sanded(500, 1.2);
 
 export const plate: PlateSource = {
     title: 'Worn Pads Cut Finer',
-    body: `
-        The number printed on a pad describes it when new. In the upper slice its grains are sharp and stand well clear of the
+    body: `The number printed on a pad describes it when new. In the upper slice its grains are sharp and stand well clear of the
         backing, so they cut deep scratches. In the lower one the same pad has been used for a while. The points have broken off,
         and sanding dust, drawn in pink, has packed the spaces between them. What still sticks out can make only shallow marks.
 
         A worn pad therefore tends to act like a higher grit, and the ball skids farther than the label would suggest. The drift
         is gradual and easy to blame on the lanes or an aging cover, since nothing in the routine has changed. There is no
         dependable chart for it: a tired 1000 pad is finer than it was, but no stand-in for a fresh 2000.`,
-    description:
-        'Two pads above the surfaces they sand. Sharp grains hang over deep scratches; blunt grains with dust packed between them hang over shallow ones.',
+    description: `Two pads above the surfaces they sand. Sharp grains hang over deep scratches; blunt grains with dust packed
+        between them hang over shallow ones.`,
     related: ['pad-versus-finish', 'grit-numbers', 'refresh-or-resurface'],
     figure: (
         <SurfaceProfile

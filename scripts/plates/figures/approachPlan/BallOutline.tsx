@@ -1,16 +1,14 @@
 import { BOARD_INCHES } from '@downlane/shared';
 import type { ReactElement } from 'react';
-import { BALL_DIAMETER_INCHES, INK } from '../../kit';
+import { BALL_DIAMETER_INCHES, Disc, INK } from '../../kit';
 import { useLane, type Spot } from '../lanePlan';
 
 /** A ball at its true width in boards. */
 export function BallOutline({ at }: { at: Spot }): ReactElement {
     const view = useLane();
-    const [cx, cy] = view.at(at);
     return (
-        <circle
-            cx={cx}
-            cy={cy}
+        <Disc
+            at={view.at(at)}
             r={(view.boardWidth * BALL_DIAMETER_INCHES) / BOARD_INCHES / 2}
             fill={INK.rust}
             fillOpacity={0.25}

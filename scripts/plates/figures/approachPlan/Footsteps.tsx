@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Rule, type Spot, type Tone } from '../lanePlan';
+import type { Tone } from '../../kit';
+import { Rule, type Spot } from '../lanePlan';
 import { Shoe } from './Shoe';
 
 export interface FootstepsProps {

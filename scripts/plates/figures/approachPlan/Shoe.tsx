@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { INK } from '../../kit';
-import { TONES, useLane, type Side, type Spot, type Tone } from '../lanePlan';
+import { INK, TONES, type Tone } from '../../kit';
+import { useLane, type Side, type Spot } from '../lanePlan';
 
 export interface ShoeProps {
     /** The inside edge, at the ball of the foot. */

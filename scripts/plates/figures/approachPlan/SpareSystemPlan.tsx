@@ -1,19 +1,7 @@
 import { LANE } from '@downlane/shared';
 import type { ReactElement } from 'react';
-import { Callout } from '../../kit';
-import {
-    BallPath,
-    Dot,
-    LanePlan,
-    LONG_OIL_LINE,
-    on,
-    pinAt,
-    relaunched,
-    TONES,
-    type LanePlanProps,
-    type Line,
-    type Tone,
-} from '../lanePlan';
+import { Callout, TONES, type Tone } from '../../kit';
+import { BallPath, Dot, LanePlan, LONG_OIL_LINE, on, pinAt, relaunched, type LanePlanProps, type Line } from '../lanePlan';
 import { Shoe } from './Shoe';
 
 export interface SpareSystemPlanProps extends Pick<LanePlanProps, 'children'> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Card, INK, Label, Stroke } from '../../kit';
-import { arc, BallFace, GRIP_CENTER, TOP, trace, travel, viewBall } from '../ballFace';
+import { Card, INK, Label, Stroke, trace } from '../../kit';
+import { arc, BallFace, GRIP_CENTER, TOP, travel, viewBall } from '../ballFace';
 
 export interface FilmStripProps {
     top: number;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Callout, INK, Label, type CalloutProps, type LabelProps } from '../../kit';
+import { Callout, Label, trace, type CalloutProps, type LabelProps } from '../../kit';
 import { BALL_RIM, Ball } from './Ball';
 import type { Hole } from './layout';
 import { Mark, type MarkKind } from './Mark';
-import { ring, trace, travel, type BallView, type Spot } from './sphere';
+import { ring, travel, type BallView, type Spot } from './sphere';
 import { SurfaceLine, type Line } from './SurfaceLine';
 import { SurfacePatch } from './SurfacePatch';
 

@@ -21,7 +21,7 @@ export function Notation({ ball, terms }: NotationProps): ReactElement {
     return (
         <>
             {terms.map(({ value, name, color, on }, index) => {
-                const top = 46 + 90 * index;
+                const top = 32 + 98 * index;
                 return (
                     <g key={name}>
                         <Badge at={ball.at(on)} text={index + 1} color={color} />

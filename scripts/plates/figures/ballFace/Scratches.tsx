@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { INK } from '../../kit';
+import { INK, trace } from '../../kit';
 import { flared, onFirstRing, SAMPLE_LAYOUT } from './layout';
-import { trace, travel, type BallView } from './sphere';
+import { travel, type BallView } from './sphere';
 import { SurfaceLine } from './SurfaceLine';
 
 const COUNT = 420;

@@ -1,4 +1,5 @@
-import { arc, DEGREES_PER_INCH, QUADRANT_INCHES, TOP, ring, rotate, scaled, spot, trace, travel, type Spot } from './sphere';
+import { trace } from '../../kit';
+import { arc, DEGREES_PER_INCH, QUADRANT_INCHES, TOP, ring, rotate, scaled, spot, travel, type Spot } from './sphere';
 
 export interface Hole {
     middle: Spot;

@@ -1,4 +1,4 @@
-import { shift, type Point } from '../../kit';
+import { cos, shift, sin, trace, type Point } from '../../kit';
 
 /** A place on a ball of radius 1: x to the right, y toward the fingers, z out through grip center. */
 export type Spot = readonly [x: number, y: number, z: number];
@@ -12,11 +12,6 @@ export const GRIP_CENTER: Spot = [0, 0, 1];
 /** Where the centerline and every vertical axis line meet, beyond the fingers. */
 export const TOP: Spot = [0, 1, 0];
 
-const STEPS = 96;
-
-export const sin = (degrees: number): number => Math.sin((degrees * Math.PI) / 180);
-export const cos = (degrees: number): number => sin(degrees + 90);
-
 const dot = (a: Spot, b: Spot): number => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 const cross = (a: Spot, b: Spot): Spot => [a[1] * b[2] - a[2] * b[1], a[2] * b[0] - a[0] * b[2], a[0] * b[1] - a[1] * b[0]];
 const mix = (a: Spot, p: number, b: Spot, q: number): Spot => [a[0] * p + b[0] * q, a[1] * p + b[1] * q, a[2] * p + b[2] * q];
@@ -24,11 +19,6 @@ const unit = (a: Spot): Spot => scaled(a, 1 / Math.hypot(...a));
 
 export function scaled([x, y, z]: Spot, factor: number): Spot {
     return [x * factor, y * factor, z * factor];
-}
-
-/** Samples a curve from share 0 to share 1. */
-export function trace<T>(at: (share: number) => T, steps = STEPS): T[] {
-    return Array.from({ length: steps + 1 }, (_, step) => at(step / steps));
 }
 
 /** Inches from grip center as a driller writes them: over along the midline, then up. */

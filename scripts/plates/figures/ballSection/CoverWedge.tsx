@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Disc, INK, Label, polar, shift, Stroke, type Point } from '../../kit';
-import { sin, trace } from '../ballFace';
-import { circleArc, MATERIAL } from './section';
+import { circleArc, Disc, INK, Label, polar, shift, sin, Stroke, trace, type Point } from '../../kit';
+import { MATERIAL } from './section';
 
 export interface CoverWedgeProps {
     tip: Point;

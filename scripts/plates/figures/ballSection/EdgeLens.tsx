@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Disc, INK, Label, shift, type Point } from '../../kit';
-import { circleArc, MATERIAL } from './section';
+import { circleArc, Disc, INK, Label, shift, type Point } from '../../kit';
+import { MATERIAL } from './section';
 
 const RADIUS = 48;
 

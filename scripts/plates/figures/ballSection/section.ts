@@ -1,5 +1,5 @@
 import { BALL_DIAMETER_INCHES, heading, polar, type Point } from '../../kit';
-import { trace, type BallProps } from '../ballFace';
+import type { BallProps } from '../ballFace';
 
 export const MATERIAL = { cover: '#4470e0', filler: '#31466c' } as const;
 /** The filler's radius as a share of the ball's. */
@@ -7,10 +7,6 @@ export const FILLER_SHARE = 0.86;
 
 export function pointsPerInch({ radius }: BallProps): number {
     return (2 * radius) / BALL_DIAMETER_INCHES;
-}
-
-export function circleArc(centre: Point, radius: number, from: number, to: number): Point[] {
-    return trace((share) => polar(centre, radius, from + (to - from) * share), 48);
 }
 
 /** Lengths are in inches. */

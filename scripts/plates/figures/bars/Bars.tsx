@@ -4,7 +4,7 @@ import { BottomAxis, PlotContext, scaleOf, type Axis } from '../graph';
 import { Block } from './Block';
 import type { Part } from './parts';
 
-export interface BarRow {
+interface BarRow {
     name: string;
     /** The row's result, set opposite its name. */
     value?: string;

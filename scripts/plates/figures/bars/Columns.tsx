@@ -3,7 +3,7 @@ import { INK } from '../../kit';
 import { Graph, Note, type Axis } from '../graph';
 import { Column, type ColumnProps } from './Column';
 
-export interface ColumnGroup {
+interface ColumnGroup {
     name: string;
     note?: string;
     columns: readonly Omit<ColumnProps, 'at' | 'width'>[];

@@ -8,12 +8,12 @@ interface Words {
     color?: string;
 }
 
-export interface Reading extends Words {
+interface Reading extends Words {
     at: number;
     side?: 'left' | 'right';
 }
 
-export interface RulerSpan extends Words {
+interface RulerSpan extends Words {
     from: number;
     to: number;
     /** The value that the words stand beside, when the middle is taken. */

@@ -1,3 +1,4 @@
+import { chunk } from '@downlane/shared';
 import type { ReactElement } from 'react';
 import { INK, Label, Stroke } from '../../kit';
 import { Slot } from './Slot';
@@ -16,7 +17,7 @@ const FIELD = { x: 10, y: 32, height: 282 };
 export function Knockout({ scores, fills }: KnockoutProps): ReactElement {
     const drawRound = (names: readonly string[], round: number): ReactElement => {
         const scoreOf = (name: string): number => scores[name]?.[round] ?? 0;
-        const matches = Array.from({ length: names.length / 2 }, (_, index) => names.slice(2 * index, 2 * index + 2));
+        const matches = chunk(names, 2);
         const winners = matches.map((pair) => pair.reduce((best, name) => (scoreOf(name) > scoreOf(best) ? name : best)));
         const x = FIELD.x + round * ROUND_WIDTH;
         const pitch = FIELD.height / matches.length;

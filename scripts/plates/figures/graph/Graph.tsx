@@ -24,7 +24,7 @@ export function Graph({ x, y, children }: GraphProps): ReactElement {
             {title && <Label at={[14, 18]} text={title} align="start" />}
             {ticks?.map((tick) => (
                 <g key={tick}>
-                    <path d={`M${box.x},${up(tick)}h${box.width}`} stroke={INK.ground} />
+                    <path d={`M${box.x},${up(tick)}h-4`} stroke={INK.muted} />
                     <Label at={[box.x - 8, up(tick)]} text={format(tick)} align="end" size={12} color={INK.muted} />
                 </g>
             ))}

@@ -1,6 +1,6 @@
 import { scaleLinear, scaleLog } from 'd3-scale';
 import { createContext, use } from 'react';
-import type { Box, Point } from '../../kit';
+import { trace, type Box, type Point } from '../../kit';
 
 export interface Axis {
     domain: readonly [from: number, to: number];
@@ -12,7 +12,7 @@ export interface Axis {
     log?: boolean;
 }
 
-export interface Plot {
+interface Plot {
     box: Box;
     /** Turns a pair of axis values into a place on the plate. */
     place: (values: Point) => Point;
@@ -34,6 +34,5 @@ const SAMPLES = 48;
 
 /** Evenly spaced points on a formula's curve. */
 export function sample(formula: (x: number) => number, from: number, to: number): Point[] {
-    const xAt = scaleLinear([0, SAMPLES], [from, to]);
-    return Array.from({ length: SAMPLES + 1 }, (_, index) => [xAt(index), formula(xAt(index))]);
+    return trace(scaleLinear([from, to]), SAMPLES).map((x) => [x, formula(x)]);
 }

@@ -39,7 +39,7 @@ export function PitchLens({ centre, quarters }: PitchLensProps): ReactElement {
             {quarters !== 0 && <Label at={shift(lens, -6 * quarters, -15)} text="1/4 in" bold />}
             <Disc at={centre} r={1.6} fill={INK.text} />
             <Disc at={lens} r={4} fill={INK.text} />
-            <Label at={shift(lens, quarters === 0 ? -21 : -6 * quarters, quarters === 0 ? -9 : 15)} text="center" size={12} />
+            <Label at={shift(lens, quarters === 0 ? -23 : -6 * quarters, quarters === 0 ? -9 : 15)} text="center" size={12} />
             <Label at={shift(centre, -8, -67)} text="Thumb" size={12} color={INK.amber} />
             <Label at={shift(centre, 35, -54)} text="Finger" size={12} color={INK.muted} />
         </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Label, polar, Stroke } from '../../kit';
+import { circleArc, Label, polar, Stroke } from '../../kit';
 import type { BallProps } from '../ballFace';
-import { circleArc, type Bore } from '../ballSection';
+import type { Bore } from '../ballSection';
 import { halfMouth } from './grip';
 
 export interface SpanArcProps extends BallProps {

@@ -1,8 +1,7 @@
 import { LANE } from '@downlane/shared';
 import type { ReactElement } from 'react';
-import { Stroke, type Point } from '../../kit';
+import { Stroke, TONES, trace, type Point, type Tone } from '../../kit';
 import type { Line } from './lines';
-import { TONES, type Tone } from './tones';
 import { useLane } from './view';
 
 export interface BallPathProps {
@@ -28,9 +27,6 @@ export function BallPath({
     const near = from ?? Math.max(0, feet[0]);
     const far = to ?? Math.min(LANE.headPinFeet, feet[1]);
     // Even steps up the page keep a straight ball straight where it enters the deepened deck.
-    const points = Array.from({ length: STEPS + 1 }, (_, step): Point => {
-        const share = step / STEPS;
-        return [x(line(near + (far - near) * share)), y(near) + (y(far) - y(near)) * share];
-    });
+    const points = trace((share): Point => [x(line(near + (far - near) * share)), y(near) + (y(far) - y(near)) * share], STEPS);
     return <Stroke points={points} color={TONES[tone].onLane} width={width} dashed={dashed} />;
 }

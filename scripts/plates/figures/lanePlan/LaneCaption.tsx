@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Caption } from '../../kit';
+import { Caption, TONES } from '../../kit';
 import type { NoteProps } from './Note';
-import { TONES } from './tones';
 import { useLane } from './view';
 
 type LaneCaptionProps = Pick<NoteProps, 'text' | 'note' | 'tone' | 'drop'>;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Callout, Stroke, type Point } from '../../kit';
+import { Callout, Stroke, TONES, type Point, type Tone } from '../../kit';
 import { Dot } from './Dot';
-import { TONES, type Tone } from './tones';
 import { GUTTER_WIDTH, useLane, type Side, type Spot } from './view';
 
 export interface NoteProps {

@@ -1,6 +1,6 @@
 import type { Pins } from '@downlane/shared';
 import type { ReactElement } from 'react';
-import { INK, Label } from '../../kit';
+import { Disc, INK, Label } from '../../kit';
 import { pinAt } from './lines';
 import { useLane } from './view';
 
@@ -12,19 +12,18 @@ export function Rack({ standing, numbered }: { standing: Pins; numbered: Pins })
     return (
         <>
             {standing.filter(inView).map((pin) => {
-                const [cx, cy] = at(pinAt(pin));
+                const centre = at(pinAt(pin));
                 const isNumbered = numbered.includes(pin);
                 return (
                     <g key={pin}>
-                        <circle
-                            cx={cx}
-                            cy={cy}
+                        <Disc
+                            at={centre}
                             r={isNumbered ? NUMBERED_RADIUS : pinRadius}
                             fill={INK.text}
                             stroke={INK.marking}
                             strokeWidth={isNumbered ? 1.2 : 0.7}
                         />
-                        {isNumbered && <Label at={[cx, cy]} text={pin} size={12} color={INK.deep} bold />}
+                        {isNumbered && <Label at={centre} text={pin} size={12} color={INK.deep} bold />}
                     </g>
                 );
             })}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Stroke, type StrokeProps } from '../../kit';
-import { TONES, type Tone } from './tones';
+import { Stroke, TONES, type StrokeProps, type Tone } from '../../kit';
 import { useLane, type Spot } from './view';
 
 export interface RuleProps extends Pick<StrokeProps, 'dashed' | 'arrow' | 'width'> {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Callout, Stroke, type Point } from '../../kit';
+import { Callout, Stroke, TONES, type Point } from '../../kit';
 import { NOTE_REACH, type NoteProps } from './Note';
-import { TONES } from './tones';
 import { GUTTER_WIDTH, useLane, type Range } from './view';
 
 export interface StretchProps extends Pick<NoteProps, 'text' | 'note' | 'tone' | 'side'> {

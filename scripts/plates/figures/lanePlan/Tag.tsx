@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Label, shift } from '../../kit';
-import { TONES, type Tone } from './tones';
+import { Pill, shift, TONES, type Tone } from '../../kit';
 import { useLane, type Spot } from './view';
 
 export interface TagProps {
@@ -11,17 +10,7 @@ export interface TagProps {
     drop?: number;
 }
 
-const HEIGHT = 18;
-const CHARACTER_WIDTH = 6.5;
-
-/** A few words on the lane itself, on a pill that keeps them clear of boards and paths. */
+/** A few words on the lane itself. */
 export function Tag({ at, text, tone = 'subject', drop = 0 }: TagProps): ReactElement {
-    const [x, y] = shift(useLane().at(at), 0, drop);
-    const width = 12 + CHARACTER_WIDTH * String(text).replaceAll(' ', '').length;
-    return (
-        <>
-            <rect x={x - width / 2} y={y - HEIGHT / 2} width={width} height={HEIGHT} rx={HEIGHT / 2} fill={TONES[tone].onLane} />
-            <Label at={[x, y]} text={text} size={12} bold />
-        </>
-    );
+    return <Pill at={shift(useLane().at(at), 0, drop)} text={text} size={12} fill={TONES[tone].onLane} />;
 }

@@ -12,5 +12,4 @@ export * from './Patch';
 export * from './Rule';
 export * from './Stretch';
 export * from './Tag';
-export * from './tones';
 export * from './view';

@@ -1,10 +1,11 @@
-import { LANE, pinSpot, RACK } from '@downlane/shared';
+import { LANE, pinSpot } from '@downlane/shared';
+import { placeOf } from '../../kit';
 import type { Spot } from './view';
 
 /** The board that a ball is on at each distance. */
 export type Line = (feet: number) => number;
 
-export interface HookShape {
+interface HookShape {
     laydown: number;
     target: number;
     bendFeet: number;
@@ -58,9 +59,7 @@ export function on(line: Line, feet: number): Spot {
 }
 
 export function pinAt(pin: number): Spot {
-    const place = RACK.find((candidate) => candidate.pin === pin);
-    if (!place) throw new Error(`There is no pin ${pin}`);
-    const { board, feet } = pinSpot(place, 'right');
+    const { board, feet } = pinSpot(placeOf(pin), 'right');
     return [board, feet];
 }
 

@@ -1,5 +1,6 @@
 import { acrossLane, LANE, pinSpot, RACK } from '@downlane/shared';
-import { createContext, useContext } from 'react';
+import { scaleLinear } from 'd3-scale';
+import { createContext, use } from 'react';
 import type { Box, Point } from '../../kit';
 
 /** A place on the lane, in a right-hander's boards and feet from the foul line. */
@@ -18,7 +19,7 @@ export interface Framing {
     trueDeck?: boolean;
 }
 
-export interface LaneView extends Framing {
+interface LaneView extends Framing {
     boardWidth: number;
     pinRadius: number;
     x: (board: number) => number;
@@ -38,14 +39,10 @@ export function boardsIn([first, last]: Range): number[] {
 }
 
 /** The x of a board's centre, where the given boards fill the box. */
-export function boardScale(box: Box, [first, last]: Range): (board: number) => number {
+function boardScale(box: Box, [first, last]: Range): (board: number) => number {
     const left = acrossLane(last + 0.5, 'right');
     const right = acrossLane(first - 0.5, 'right');
-    return (board) => rescale(acrossLane(board, 'right'), [left, right], [box.x, box.x + box.width]);
-}
-
-function rescale(value: number, from: Range, to: Range): number {
-    return to[0] + ((value - from[0]) * (to[1] - to[0])) / (from[1] - from[0]);
+    return (board) => scaleLinear([left, right], [box.x, box.x + box.width])(acrossLane(board, 'right'));
 }
 
 export function createView(framing: Framing): LaneView {
@@ -62,9 +59,9 @@ export function createView(framing: Framing): LaneView {
     const y = (distance: number): number => {
         if (distance >= feet[1]) return box.y;
         if (deepDeck && distance > LANE.headPinFeet)
-            return rescale(distance, [LANE.headPinFeet, BACK_ROW_FEET], [evenY[1], backRow]);
-        if (approachHeight && distance < 0) return rescale(distance, [feet[0], 0], [bottom, evenY[0]]);
-        return rescale(distance, evenFeet, evenY);
+            return scaleLinear([LANE.headPinFeet, BACK_ROW_FEET], [evenY[1], backRow])(distance);
+        if (approachHeight && distance < 0) return scaleLinear([feet[0], 0], [bottom, evenY[0]])(distance);
+        return scaleLinear(evenFeet, evenY)(distance);
     };
     return {
         ...framing,
@@ -80,7 +77,7 @@ export function createView(framing: Framing): LaneView {
 export const LaneContext = createContext<LaneView | null>(null);
 
 export function useLane(): LaneView {
-    const view = useContext(LaneContext);
+    const view = use(LaneContext);
     if (!view) throw new Error('Lane annotations must be drawn inside a LanePlan');
     return view;
 }

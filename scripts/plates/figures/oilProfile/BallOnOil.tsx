@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Badge, Label, shift, Stroke } from '../../kit';
-import { TONES, useLane, type Side, type Tone } from '../lanePlan';
+import { Badge, Label, shift, Stroke, TONES, type Tone } from '../../kit';
+import { useLane, type Side } from '../lanePlan';
 import type { Profile } from './profiles';
 
 export interface BallOnOilProps {

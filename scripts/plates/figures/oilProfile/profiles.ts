@@ -1,4 +1,4 @@
-import { CENTER_BOARD } from '@downlane/shared';
+import { CENTER_BOARD, clamp } from '@downlane/shared';
 import type { Range } from '../lanePlan';
 
 /** The relative height of the oil on each board, with 100 in the middle of a sample pattern. */
@@ -23,7 +23,7 @@ export function worn(profile: Profile, [first, last]: Range, share: number): Pro
 
 /** Climbs evenly from nearly dry to full height between two boards. */
 export function ramp([dry, wet]: Range): Profile {
-    return (board) => 10 + 90 * Math.min(1, Math.max(0, (board - dry) / (wet - dry)));
+    return (board) => 10 + 90 * clamp((board - dry) / (wet - dry), 0, 1);
 }
 
 export const HOUSE = banded([5, 10, 45, 90, 100]);

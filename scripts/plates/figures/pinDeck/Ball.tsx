@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Disc, polar, Stroke } from '../../kit';
+import { Disc, polar, Stroke, TONES } from '../../kit';
 import { BALL_RADIUS, EDGE_X } from './geometry';
-import { TONES, type DeckBall } from './marks';
+import type { DeckBall } from './marks';
 import { Trail } from './Trail';
 import { project, type DeckView } from './view';
 
@@ -9,24 +9,24 @@ export interface BallProps extends DeckBall {
     view: DeckView;
 }
 
-export function Ball({ view, at, onward, entry, ghost = false, tone = 'ball' }: BallProps): ReactElement {
+export function Ball({ view, at, onward, entry, ghost = false, tone = 'subject' }: BallProps): ReactElement {
     const centre = project(view, at);
-    const { dark, light } = TONES[tone];
-    const outline = Math.abs(at[0]) > EDGE_X ? light : dark;
+    const { onLane, onGround } = TONES[tone];
+    const outline = Math.abs(at[0]) > EDGE_X ? onGround : onLane;
     const paint = ghost ? { fillOpacity: 0.12, stroke: outline, strokeWidth: 1.6, strokeDasharray: '4 3' } : {};
     return (
         <>
             {entry !== undefined && (
                 <Stroke
                     points={[centre, polar(centre, view.box.height, entry - 90)]}
-                    color={dark}
+                    color={onLane}
                     width={ghost ? 1.8 : 2.4}
                     dashed={ghost}
                 />
             )}
             {onward && <Trail view={view} points={[at, ...onward]} tone={tone} dashed={ghost} />}
-            <Disc at={centre} r={BALL_RADIUS * view.scale} fill={dark} {...paint} />
-            <Disc at={centre} r={2.5} fill={ghost ? outline : light} />
+            <Disc at={centre} r={BALL_RADIUS * view.scale} fill={onLane} {...paint} />
+            <Disc at={centre} r={2.5} fill={ghost ? outline : onGround} />
         </>
     );
 }

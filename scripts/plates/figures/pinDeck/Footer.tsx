@@ -1,8 +1,8 @@
 import { FULL_RACK, leaveName, type Pins } from '@downlane/shared';
 import type { ReactElement } from 'react';
-import { Caption, Disc, INK, type Box } from '../../kit';
+import { Caption, Disc, INK, TONES, type Box } from '../../kit';
 import { spot } from './geometry';
-import { TONES, type DeckNote } from './marks';
+import type { DeckNote } from './marks';
 
 export interface FooterProps {
     under: Box;
@@ -19,13 +19,13 @@ export function Footer({ under, notes, twin }: FooterProps): ReactElement {
     const right = under.x + under.width;
     return (
         <>
-            {notes.map(({ tone = 'ball', ...words }, index) => (
+            {notes.map(({ tone = 'subject', ...words }, index) => (
                 <Caption
                     key={words.text}
                     at={[under.x + (twin ? 8 : ((index + 0.5) * under.width) / notes.length), y]}
                     align={twin ? 'start' : 'middle'}
                     size={isSmall ? 13 : 16}
-                    color={TONES[tone].light}
+                    color={TONES[tone].onGround}
                     {...words}
                 />
             ))}

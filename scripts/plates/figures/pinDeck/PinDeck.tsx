@@ -44,7 +44,7 @@ export function PinDeck(props: PinDeckProps): ReactElement {
                     ))}
                     <Rack {...props} />
                     {flights?.map((points, index) => (
-                        <Trail key={index} view={view} points={points} tone="pin" />
+                        <Trail key={index} view={view} points={points} tone="blue" />
                     ))}
                     {spans?.map(({ from, to }, index) => (
                         <Dimension key={index} from={place(from)} to={place(to)} color={INK.deep} />

@@ -1,8 +1,8 @@
 import { LANE } from '@downlane/shared';
 import type { ReactElement } from 'react';
-import { INK } from '../../kit';
+import { INK, TONES } from '../../kit';
 import { EDGE_X, onBoard, PIT_Y, WALL_X } from './geometry';
-import { TONES, type DeckBand } from './marks';
+import type { DeckBand } from './marks';
 import { project, type DeckView } from './view';
 
 export interface SurfaceProps {
@@ -33,7 +33,7 @@ export function Surface({ view, bands = [] }: SurfaceProps): ReactElement {
                     boards(2 * index + 1.5, 2 * index + 2.5, INK.mapleSeam)
                 )}
             </g>
-            <g opacity={0.5}>{bands.map((band) => boards(...band.boards, TONES[band.tone ?? 'ball'].light))}</g>
+            <g opacity={0.5}>{bands.map((band) => boards(...band.boards, TONES[band.tone ?? 'subject'].onGround))}</g>
         </>
     );
 }

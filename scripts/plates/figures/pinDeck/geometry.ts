@@ -9,7 +9,7 @@ import {
     ROW_SPACING_INCHES,
     type Pins,
 } from '@downlane/shared';
-import { BALL_DIAMETER_INCHES, heading, PIN_DIAMETER_INCHES, polar, type Point } from '../../kit';
+import { BALL_DIAMETER_INCHES, heading, PIN_DIAMETER_INCHES, placeOf, polar, type Point } from '../../kit';
 
 export const BALL_RADIUS = BALL_DIAMETER_INCHES / 2;
 export const PIN_RADIUS = PIN_DIAMETER_INCHES / 2;
@@ -21,8 +21,7 @@ export const WALL_X = EDGE_X + GUTTER_INCHES;
 export const PIT_Y = (LANE.headPinFeet - LANE.pitFeet) * 12;
 
 export function spot(pin: number): Point {
-    const place = RACK.find((candidate) => candidate.pin === pin);
-    if (!place) throw new Error(`There is no pin ${pin}`);
+    const place = placeOf(pin);
     return [(place.column * PIN_SPACING_INCHES) / 2, -place.row * ROW_SPACING_INCHES];
 }
 

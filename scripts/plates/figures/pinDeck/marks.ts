@@ -1,14 +1,4 @@
-import { INK, type Point } from '../../kit';
-
-/** Each role has a dark ink for the maple and a light one for text on navy. */
-export const TONES = {
-    ball: { dark: INK.rust, light: INK.amber },
-    pin: { dark: INK.cobalt, light: INK.sky },
-    good: { dark: INK.pine, light: INK.mint },
-    plain: { dark: INK.deep, light: INK.text },
-} as const;
-
-export type Tone = keyof typeof TONES;
+import type { Point, Tone } from '../../kit';
 
 export interface DeckPath {
     points: readonly Point[];

@@ -1,7 +1,7 @@
 import { LANE } from '@downlane/shared';
 import type { ReactElement } from 'react';
-import { BALL_DIAMETER_INCHES, Dimension, heading, INK, Label, polar, shift, Stroke, type Point } from '../../kit';
-import { Ball, trace } from '../ballFace';
+import { BALL_DIAMETER_INCHES, Dimension, heading, INK, Label, polar, shift, Stroke, trace, type Point } from '../../kit';
+import { Ball } from '../ballFace';
 
 /** Height from 0 to 1, by place across the lane from -1 to 1. */
 const SHAPES = {

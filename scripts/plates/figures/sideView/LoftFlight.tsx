@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { BALL_DIAMETER_INCHES, INK, Label, Stroke, type Point } from '../../kit';
-import { Ball, trace } from '../ballFace';
+import { BALL_DIAMETER_INCHES, INK, Label, Stroke, trace, type Point } from '../../kit';
+import { Ball } from '../ballFace';
 import { LaneBed } from './LaneBed';
 
 export interface LoftFlightProps {

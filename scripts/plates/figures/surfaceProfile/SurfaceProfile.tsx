@@ -1,10 +1,10 @@
 import { PLATE_SIZE } from '@downlane/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { Card, INK, Label } from '../../kit';
+import { Card, CARD_GAP, INK, Label } from '../../kit';
 import { Layer } from './Layer';
 import type { Trace } from './traces';
 
-export interface Strip {
+interface Strip {
     name?: string;
     note?: string;
     trace: Trace;
@@ -21,20 +21,19 @@ export interface SurfaceProfileProps {
     children?: ReactNode;
 }
 
-const GAP = 6;
 const PADDING = 12;
 
 /** Magnified slices through a ball's cover, one above another. */
 export function SurfaceProfile({ strips, headroom = 32, children }: SurfaceProfileProps): ReactElement {
-    const width = PLATE_SIZE.width - 2 * GAP;
-    const pitch = (PLATE_SIZE.height - GAP) / strips.length;
+    const width = PLATE_SIZE.width - 2 * CARD_GAP;
+    const pitch = (PLATE_SIZE.height - CARD_GAP) / strips.length;
     return (
         <>
             {strips.map(({ name, note, trace, before, detail }, index) => {
-                const y = GAP + index * pitch;
+                const y = CARD_GAP + index * pitch;
                 return (
                     <g key={index}>
-                        <Card box={{ x: GAP, y, width, height: pitch - GAP }}>
+                        <Card box={{ x: CARD_GAP, y, width, height: pitch - CARD_GAP }}>
                             <g transform={`translate(0 ${y + headroom})`}>
                                 {before && <Layer top={before} color={INK.panel} />}
                                 <Layer top={trace} color={INK.cobalt} />
@@ -42,8 +41,10 @@ export function SurfaceProfile({ strips, headroom = 32, children }: SurfaceProfi
                                 <Layer top={trace} color="none" edge={INK.text} />
                             </g>
                         </Card>
-                        {name && <Label at={[GAP + PADDING, y + 17]} text={name} align="start" size={16} color={INK.amber} bold />}
-                        {note && <Label at={[GAP + width - PADDING, y + 18]} text={note} align="end" color={INK.muted} />}
+                        {name && (
+                            <Label at={[CARD_GAP + PADDING, y + 17]} text={name} align="start" size={16} color={INK.amber} bold />
+                        )}
+                        {note && <Label at={[CARD_GAP + width - PADDING, y + 18]} text={note} align="end" color={INK.muted} />}
                     </g>
                 );
             })}
