@@ -4,11 +4,12 @@ import { AppButton, CreateButton, Prompt } from '../../src/components/common';
 import { BowlNowButton } from '../../src/components/live';
 import { SessionFinder } from '../../src/components/sessions';
 import { TabScreen } from '../../src/components/shell';
+import { useOpenSession } from '../../src/hooks';
 import { sessionSearchChanged, useAppDispatch, useAppSelector } from '../../src/state';
-import { openSession } from '../../src/utils/navigation';
 
 export default function SessionsRoute(): ReactElement {
     const dispatch = useAppDispatch();
+    const openSession = useOpenSession();
     const text = useAppSelector((state) => state.sessions.search);
     const handleLog = (): void => router.navigate('/session/new');
     return (

@@ -25,16 +25,15 @@ export async function readDrills(db: Db): Promise<Drill[]> {
 
 export async function readTrackedDrills(db: Db): Promise<TrackedDrill[]> {
     const doneAfter = sql`coalesce((select serial from session as last where last.id = drill.doneAfterSessionId), 0)`;
-    const isSince = sql<number>`coalesce(session.date > doneOn or (session.date = doneOn and session.serial > ${doneAfter}), 0)`;
+    const bowled = sql`(select date, serial from session where session.serial = spareLeave.serial)`;
+    const isSince = sql<number>`iif(doneOn is null, 0, ${bowled} > (doneOn, ${doneAfter}))`;
     const records = await readRows(
         db,
         db
             .selectFrom('drill')
             .crossJoin('spareLeave')
-            .crossJoin('session')
             .select(['drill.id', isSince.as('since'), ...SPARE_TALLY])
             .whereRef('spareLeave.leave', '=', 'drill.leave')
-            .whereRef('session.serial', '=', 'spareLeave.serial')
             .groupBy(['drill.id', 'since'])
     );
     const recordOf = (id: string, since: number): SpareTally =>

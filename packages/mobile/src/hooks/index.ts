@@ -7,6 +7,7 @@ export * from './useIsTablet';
 export * from './useLoaded';
 export * from './useMeasured';
 export * from './useNotify';
+export * from './useOpenSession';
 export * from './useRead';
 export * from './useRuledForm';
 export * from './useServices';

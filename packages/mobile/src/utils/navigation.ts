@@ -14,10 +14,6 @@ export function sessionHref(id: string): Href {
     return { pathname: '/session/[id]', params: { id } };
 }
 
-export function openSession(id: string): void {
-    router.navigate(sessionHref(id));
-}
-
 export function liveHref(id: string): Href {
     return { pathname: '/session/[id]/live', params: { id } };
 }

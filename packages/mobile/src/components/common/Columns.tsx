@@ -1,21 +1,23 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTablet } from '../../hooks';
 import { layout } from '../../styles';
+import { Deferred } from './Deferred';
 
 interface ColumnsProps {
     children: [ReactNode, ReactNode];
 }
 
-/** Side by side on a tablet, and one under the other on a phone, where the first does not wait for the second to be drawn. */
+/** Side by side on a tablet, and one under the other on a phone. */
 export function Columns({ children: [first, second] }: ColumnsProps): ReactElement {
     const tablet = useIsTablet();
-    const firstIsDrawn = useDeferredValue(true, false);
     const column = [layout.stack, tablet && layout.fill];
     return (
         <View style={[layout.stack, tablet && styles.sideBySide]}>
             <View style={column}>{first}</View>
-            <View style={column}>{(tablet || firstIsDrawn) && second}</View>
+            <View style={column}>
+                <Deferred>{second}</Deferred>
+            </View>
         </View>
     );
 }

@@ -9,6 +9,7 @@ export * from './Choice';
 export * from './ChoiceStrip';
 export * from './Columns';
 export * from './CreateButton';
+export * from './Deferred';
 export * from './Dot';
 export * from './Figure';
 export * from './Glyph';

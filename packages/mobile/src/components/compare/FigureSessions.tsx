@@ -1,13 +1,14 @@
 import { capitalize } from '@downlane/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOpenSession } from '../../hooks';
 import type { OpenedFigure } from '../../state';
 import { layout, SPACE } from '../../styles';
-import { openSession } from '../../utils/navigation';
 import { AppText, Prompt, Screen } from '../common';
 import { SessionFinder } from '../sessions';
 
 export function FigureSessions({ title, summary, scope }: OpenedFigure): ReactElement {
+    const openSession = useOpenSession();
     const [text, setText] = useState('');
     return (
         <Screen title={title} parent="/compare">

@@ -1,9 +1,9 @@
 import { describeEvent, describePinfall, dotted, formatDayNear, today, type EventType, type FinishChange } from '@downlane/shared';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOpenSession } from '../../hooks';
 import type { LineageEntry } from '../../state';
 import { layout, SPACE, useAppTheme } from '../../styles';
-import { openSession } from '../../utils/navigation';
 import { AppText, Glyph, Tappable, type GlyphName } from '../common';
 import { NudgeMenu, type NudgeMenuProps } from './NudgeMenu';
 
@@ -26,6 +26,7 @@ const DISC = 30;
 /** An event that a session generated opens that session. Any other opens its form. */
 export const LineageRow = memo(function LineageRow({ change, onEdit, ...nudging }: LineageRowProps): ReactElement {
     const { ink } = useAppTheme();
+    const openSession = useOpenSession();
     const { entry } = nudging;
     const details = dotted(entry.league, entry.venue, entry.padNote, entry.note);
     const handlePress = (): void => (entry.sessionId ? openSession(entry.sessionId) : onEdit(entry));

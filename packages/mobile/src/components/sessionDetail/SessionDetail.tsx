@@ -1,4 +1,4 @@
-import { formatDay, MAX_GAMES } from '@downlane/shared';
+import { formatDay, gameAt, isPinByPin, MAX_GAMES } from '@downlane/shared';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,7 +6,7 @@ import { useAction, useAsk } from '../../hooks';
 import { useDeleteSessionMutation, type SessionReport } from '../../state';
 import { layout } from '../../styles';
 import { goBack, liveHref } from '../../utils/navigation';
-import { AppButton, AppText, Card, Columns, Page, RecordActions, Screen } from '../common';
+import { AppButton, AppText, Card, Columns, Deferred, Page, RecordActions, Screen } from '../common';
 import { MovesCard } from '../sessions';
 import { BowledBallsCard } from './BowledBallsCard';
 import { BriefButton } from './BriefButton';
@@ -32,7 +32,8 @@ export const SessionDetail = memo(function SessionDetail({ report }: SessionDeta
         goBack('/sessions');
     });
 
-    const canAddGame = games.length < MAX_GAMES && games.at(-1)?.score !== null;
+    const last = gameAt(session, games.length);
+    const canAddGame = games.length < MAX_GAMES && !(isPinByPin(last) && last.score === null);
     const actions = (
         <RecordActions
             editLabel="Edit session"
@@ -47,7 +48,9 @@ export const SessionDetail = memo(function SessionDetail({ report }: SessionDeta
                     <>
                         <ScoresCard report={report} />
                         <ChangesCard report={report} />
-                        <MovesCard session={session} earlier={report.baseline?.session} />
+                        <Deferred>
+                            <MovesCard session={session} earlier={report.baseline?.session} />
+                        </Deferred>
                     </>
                     <>
                         <GamesCard session={session} />

@@ -9,7 +9,7 @@ import {
 } from '@downlane/shared';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useBalls, useRuledForm, useSettings } from '../../hooks';
-import { useSaveSessionMutation, type SessionEdit } from '../../state';
+import { prefetchReport, useAppDispatch, useSaveSessionMutation, type SessionEdit } from '../../state';
 import { sessionHref, showSaved } from '../../utils/navigation';
 import { newId } from '../../utils/newId';
 import { Card } from '../common';
@@ -22,6 +22,7 @@ import { MovesSection } from './MovesSection';
 import { OccasionSection } from './OccasionSection';
 
 export function SessionEditor({ session, recent, draft }: SessionEdit): ReactElement {
+    const dispatch = useAppDispatch();
     const { lengthUnit } = useSettings();
     const { active } = useBalls();
     const [saveSession] = useSaveSessionMutation();
@@ -40,7 +41,10 @@ export function SessionEditor({ session, recent, draft }: SessionEdit): ReactEle
 
     const handleSave = (entered: Session): Promise<void> =>
         conclude(
-            () => saveSession(entered).unwrap(),
+            () =>
+                saveSession(entered)
+                    .unwrap()
+                    .then(() => dispatch(prefetchReport(entered.id))),
             () => showSaved(sessionHref(entered.id), !session)
         );
 

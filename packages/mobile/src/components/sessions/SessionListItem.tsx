@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKept, useWhileFocused } from '../../hooks';
 import { useSessionSummariesQuery } from '../../state';
 import { Card, TextAction } from '../common';
 import { SessionCard } from './SessionCard';
@@ -12,8 +11,9 @@ interface SessionListItemProps {
 }
 
 export const SessionListItem = memo(function SessionListItem({ serial, page, onOpen }: SessionListItemProps): ReactElement {
-    const { data, isError, refetch } = useKept(useSessionSummariesQuery(page, useWhileFocused()));
-    const session = data?.find((summary) => summary.serial === serial);
+    const { session, isError, refetch } = useSessionSummariesQuery(page, {
+        selectFromResult: (read) => ({ session: read.data?.find((summary) => summary.serial === serial), isError: read.isError }),
+    });
     if (session) return <SessionCard session={session} onOpen={onOpen} />;
     return (
         <Card style={styles.unread}>

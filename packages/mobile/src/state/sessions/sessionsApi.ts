@@ -11,15 +11,7 @@ import type { AppThunk } from '../store';
 
 const SCROLLED_PAST_SECONDS = 5;
 
-export const {
-    useSessionMonthsQuery,
-    useSessionSummariesQuery,
-    useReportQuery,
-    useRecentSessionsQuery,
-    useLastVisitQuery,
-    useSaveSessionMutation,
-    useDeleteSessionMutation,
-} = notebookApi.injectEndpoints({
+const sessionsApi = notebookApi.injectEndpoints({
     endpoints: (build) => ({
         sessionMonths: build.query({ queryFn: reading(readSessionMonths), providesTags: ['Sessions'] }),
         sessionSummaries: build.query({
@@ -29,12 +21,28 @@ export const {
         }),
         report: build.query({ queryFn: reading(readReport), providesTags: ['Sessions', 'Balls', 'Lineage'] }),
         recentSessions: build.query<Session[], void>({ queryFn: reading(readRecentSessions), providesTags: ['Sessions'] }),
-        lastVisit: build.query({ queryFn: reading(readLastVisit), providesTags: ['Sessions'] }),
+        // Only an open editor reads this, and it does not outlast that editor, so a save need not read it again.
+        lastVisit: build.query({ queryFn: reading(readLastVisit), keepUnusedDataFor: 0 }),
 
         saveSession: build.mutation({ queryFn: writing(saveSession), invalidatesTags: ['Sessions'] }),
         deleteSession: build.mutation({ queryFn: writing(deleteSession), invalidatesTags: ['Sessions'] }),
     }),
 });
+
+export const {
+    useSessionMonthsQuery,
+    useSessionSummariesQuery,
+    useReportQuery,
+    useRecentSessionsQuery,
+    useLastVisitQuery,
+    useSaveSessionMutation,
+    useDeleteSessionMutation,
+} = sessionsApi;
+
+/** Reads a session just before its screen opens, which is then drawn once, and whole. */
+export function prefetchReport(id: string): AppThunk {
+    return async (dispatch) => void (await dispatch(sessionsApi.endpoints.report.initiate({ id }, { subscribe: false })));
+}
 
 export const NEW_SESSION = 'new';
 
